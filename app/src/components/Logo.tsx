@@ -5,7 +5,7 @@ import {colors} from '../styles/theme';
 
 /** The drawing in assets/icon.svg. */
 const MILK_CAN =
-    'M44 14h8q2 0 2 2v2h6q2 0 2 2v2q0 2-2 2H36q-2 0-2-2v-2q0-2 2-2h6v-2q0-2 2-2zM38 26h20v5l9 10q1 1 1 3H28q0-2 1-3l9-10zM28 46h40v28H28zM48 50c-3 5-7 9-7 13c0 4 3 7 7 7s7-3 7-7c0-4-4-8-7-13zM28 76h40v3q0 3-3 3H31q-3 0-3-3zM36 28H27q-6 0-6 6v7h3v-7q0-3 3-3h8l1-1zM60 28h9q6 0 6 6v7h-3v-7q0-3-3-3h-8l-1-1z';
+    'M44 14h8q2 0 2 2v2h6q2 0 2 2v2q0 2-2 2H36q-2 0-2-2v-2q0-2 2-2h6v-2q0-2 2-2zM38 26h20v2h9q6 0 6 6v4q0 6-5 6H28q-5 0-5-6v-4q0-6 6-6h9zM38 31h-9q-3 0-3 3v4q0 3 3 3zM58 31h9q3 0 3 3v4q0 3-3 3zM28 46h40v28H28zM48 50c-3 5-7 9-7 13c0 4 3 7 7 7s7-3 7-7c0-4-4-8-7-13zM28 76h40v3q0 3-3 3H31q-3 0-3-3z';
 
 export function Logo({size}: {size: number}): ReactElement {
     return (

@@ -1,0 +1,3 @@
+<resources>
+    <color name="brand">#0B3C6F</color>
+</resources>
