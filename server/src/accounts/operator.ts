@@ -1,0 +1,82 @@
+import type {Context} from '../context';
+import {sha256} from '../hashing';
+import {insertAuditEntry} from '../queries/audit';
+import {
+    insertCooperative,
+    lockCooperative,
+    updateCooperative,
+    type CooperativeFields,
+    type CooperativeRecord,
+} from '../queries/cooperatives';
+import {findMember, markReleased, type Member} from '../queries/producers';
+import {deleteSessionsOf} from '../queries/sessions';
+import {randomSecret} from './sessions';
+
+/** Someone with access to the database itself. */
+export interface Operator extends Pick<Context, 'db' | 'now'> {
+    actor: string;
+}
+
+export interface CooperativeKey {
+    id: string;
+    key: string;
+}
+
+function inventKey(): string {
+    return `coop_${randomSecret()}`;
+}
+
+export function addCooperative(
+    {db, now, actor}: Operator,
+    fields: Omit<CooperativeRecord, 'id'>,
+): Promise<CooperativeKey> {
+    return db.transaction(async sql => {
+        const key = inventKey();
+        const {id} = await insertCooperative(sql, {...fields, keyHash: sha256(key)});
+        await insertAuditEntry(sql, id, {at: now(), actor, action: 'cooperative.add', detail: {active: fields.active}});
+        return {id, key};
+    });
+}
+
+export function changeCooperative(
+    {db, now, actor}: Operator,
+    id: string,
+    fields: Partial<CooperativeFields>,
+): Promise<CooperativeRecord> {
+    return db.transaction(async sql => {
+        const cooperative = await updateCooperative(sql, id, fields);
+        if (!cooperative) {
+            throw new Error(`Não há cooperativa com o id ${id}. Veja os ids com "cooperative list".`);
+        }
+        const action = fields.keyHash ? 'cooperative.rotate-key' : 'cooperative.set';
+        await insertAuditEntry(sql, id, {at: now(), actor, action, detail: {active: cooperative.active}});
+        return cooperative;
+    });
+}
+
+export async function rotateKey(operator: Operator, id: string): Promise<CooperativeKey> {
+    const key = inventKey();
+    await changeCooperative(operator, id, {keyHash: sha256(key)});
+    return {id, key};
+}
+
+/** Frees a number for another cooperative. The old rows stay, and no sign-in or key reaches them. */
+export function releaseProducer({db, now, actor}: Operator, taxId: string): Promise<Member> {
+    return db.transaction(async sql => {
+        const member = await findMember(sql, taxId);
+        if (!member) {
+            throw new Error('Nenhuma cooperativa tem este CPF ou CNPJ.');
+        }
+        const producerIds = [member.producerId];
+        await lockCooperative(sql, member.cooperative.id);
+        await markReleased(sql, member.producerId, now());
+        await deleteSessionsOf(sql, producerIds);
+        await insertAuditEntry(sql, member.cooperative.id, {
+            at: now(),
+            actor,
+            action: 'producer.release',
+            detail: {producerIds},
+        });
+        return member;
+    });
+}

@@ -1,0 +1,25 @@
+import type {Operator} from '../accounts/operator';
+import type {Database} from '../database/database';
+import {actorName, requiredSetting} from './options';
+
+/** The database of `DATABASE_URL`, migrated. */
+export async function openOperatorDatabase(): Promise<Database> {
+    const connectionString = requiredSetting('DATABASE_URL', 'o endereço do PostgreSQL');
+    const {openDatabase} = await import('../database/database');
+    const {migrate} = await import('../database/migrate');
+    const db = openDatabase({connectionString});
+    await migrate(db).catch(async (error: unknown) => {
+        await db.close();
+        throw error;
+    });
+    return db;
+}
+
+export async function asOperator<T>(work: (operator: Operator) => Promise<T>): Promise<T> {
+    const db = await openOperatorDatabase();
+    try {
+        return await work({db, now: () => new Date(), actor: `${actorName()} (operador)`});
+    } finally {
+        await db.close();
+    }
+}

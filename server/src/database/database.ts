@@ -1,0 +1,80 @@
+import pg from 'pg';
+import {contentHash} from '../hashing';
+
+export interface Sql {
+    /** One statement, planned afresh. */
+    query<Row>(text: string, values?: unknown[]): Promise<Row[]>;
+    /** One statement, planned once per connection. For the reads that phones make. */
+    prepared<Row>(text: string, values: unknown[]): Promise<Row[]>;
+}
+
+/** Inside a transaction use only the `Sql` that it gives: the embedded database has a single connection. */
+export interface Database extends Sql {
+    transaction<T>(work: (sql: Sql) => Promise<T>): Promise<T>;
+    /** Several reads that see the database as it was at one moment. */
+    snapshot<T>(work: (sql: Sql) => Promise<T>): Promise<T>;
+    close(): Promise<void>;
+}
+
+export class DatabaseUnreachable extends Error {}
+
+const types = new pg.TypeOverrides();
+types.setTypeParser(pg.types.builtins.DATE, String);
+types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+types.setTypeParser(pg.types.builtins.INT8, Number);
+
+const statementNames = new Map<string, string>();
+
+function nameOf(text: string): string {
+    if (!statementNames.has(text)) {
+        statementNames.set(text, contentHash(text));
+    }
+    return statementNames.get(text)!;
+}
+
+function sqlOn(client: pg.PoolClient): Sql {
+    return {
+        query: async (text, values) => (await client.query(text, values)).rows,
+        prepared: async (text, values) => (await client.query({name: nameOf(text), text, values})).rows,
+    };
+}
+
+export function openDatabase(config: pg.PoolConfig): Database {
+    const pool = new pg.Pool({types, connectionTimeoutMillis: 15_000, keepAlive: true, ...config});
+    // A lost connection fails its query, if it has one, and the pool drops it. Unheard, the event ends the process.
+    pool.on('error', () => {});
+    pool.on('connect', client => client.on('error', () => {}));
+
+    async function connected<T>(work: (sql: Sql) => Promise<T>): Promise<T> {
+        const client = await pool.connect().catch((error: NodeJS.ErrnoException) => {
+            throw new DatabaseUnreachable(`Sem conexão com o banco de dados: ${error.message || error.code}`);
+        });
+        try {
+            return await work(sqlOn(client));
+        } finally {
+            client.release();
+        }
+    }
+
+    function atomically<T>(begin: string, work: (sql: Sql) => Promise<T>): Promise<T> {
+        return connected(async sql => {
+            await sql.query(begin);
+            try {
+                const result = await work(sql);
+                await sql.query('commit');
+                return result;
+            } catch (error) {
+                await sql.query('rollback').catch(() => {});
+                throw error;
+            }
+        });
+    }
+
+    return {
+        query: (text, values) => connected(sql => sql.query(text, values)),
+        prepared: (text, values) => connected(sql => sql.prepared(text, values)),
+        transaction: work => atomically('begin', work),
+        snapshot: work => atomically('begin isolation level repeatable read read only', work),
+        close: () => pool.end(),
+    };
+}

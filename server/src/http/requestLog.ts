@@ -1,0 +1,14 @@
+import type {RequestHandler} from 'express';
+import type {Logger} from 'pino';
+
+/** Logs the route's pattern and never the address as typed, which could hold a taxpayer number. */
+export function requestLog(log: Logger): RequestHandler {
+    return (req, res, next) => {
+        const started = performance.now();
+        res.on('finish', () => {
+            const ms = Math.round(performance.now() - started);
+            log.info({method: req.method, route: req.route?.path, status: res.statusCode, ms});
+        });
+        next();
+    };
+}

@@ -1,0 +1,4 @@
+import type {IRouter} from 'express';
+import type {Context} from '../context';
+
+export function privacyRoutes(_router: IRouter, _context: Context): void {}
