@@ -1,4 +1,4 @@
-import {raw} from 'bwip-js/node';
+import barcodes from 'bwip-js/node';
 import {sum} from '../../../../domain/amounts';
 import {formatDate} from '../../../../domain/format';
 import {formatTaxId} from '../../../../domain/taxId';
@@ -16,7 +16,7 @@ const QUIET_ZONE = 12;
 
 function drawBarcode(pdf: Pdf, accessKey: string): void {
     // The widths of bars and spaces in turn, in modules.
-    const [{sbs: widths}] = raw({bcid: 'code128', text: accessKey}) as unknown as [{sbs: number[]}];
+    const [{sbs: widths}] = barcodes.raw({bcid: 'code128', text: accessKey}) as [{sbs: number[]}];
     pdf.save()
         .translate(KEY.x, MARGIN + 6)
         .scale(KEY.width / (sum(widths) + 2 * QUIET_ZONE), 34);
