@@ -79,3 +79,65 @@ create unique index invoices_draft on invoices (producer_id, draft_id) where dra
 create index invoices_pending on invoices (producer_id) where status = 'pending';
 create index invoices_file on invoices (file_id) where file_id is not null;
 create index invoices_xml_file on invoices (xml_file_id) where xml_file_id is not null;
+create index invoices_access_key on invoices (access_key) where access_key is not null;
+
+-- Invoices that the tax authority cancelled, stored or still to come. Digests, since a key holds its issuer's number.
+create table cancelled_keys (
+    cooperative_id uuid not null references cooperatives,
+    digest bytea not null,
+    primary key (cooperative_id, digest)
+);
+
+-- A file goes when nothing points to it any more. Checked at commit, so that it can pass from one record to another.
+create function drop_unused_files() returns trigger language plpgsql as $$
+begin
+    delete from files f
+    where id in (old.file_id, (to_jsonb(old) ->> 'xml_file_id')::uuid)
+      and not exists (select from statements where file_id = f.id)
+      and not exists (select from invoices where file_id = f.id)
+      and not exists (select from invoices where xml_file_id = f.id);
+    return null;
+end $$;
+
+create constraint trigger drop_unused_files after update of file_id or delete on statements
+    initially deferred for each row when (old.file_id is not null) execute function drop_unused_files();
+create constraint trigger drop_unused_files after update of file_id, xml_file_id or delete on invoices
+    initially deferred for each row when (old.file_id is not null or old.xml_file_id is not null)
+    execute function drop_unused_files();
+
+-- Parts of an import that is still arriving. No producer sees them, and a crash may empty them.
+create unlogged table staged_batches (
+    id uuid primary key default gen_random_uuid(),
+    cooperative_id uuid not null references cooperatives,
+    staged_at timestamptz not null,
+    size integer not null,
+    other_records integer not null,
+    content text not null,
+    -- Deliveries by column: each of these holds a line for each delivery.
+    delivery_count integer not null,
+    tax_ids text not null,
+    dates text not null,
+    shifts text not null,
+    tanks text not null,
+    times text not null,
+    liters text not null,
+    temperatures text not null
+);
+
+create unlogged table staged_files (
+    batch_id uuid not null references staged_batches on delete cascade,
+    sha256 bytea not null,
+    content bytea not null,
+    primary key (sha256, batch_id)
+);
+create index staged_files_batch on staged_files (batch_id);
+
+-- An abandoned batch must not outlive an account that it names.
+create function drop_staged_mentions() returns trigger language plpgsql as $$
+begin
+    delete from staged_batches
+    where cooperative_id = old.cooperative_id and strpos(content || tax_ids, old.tax_id) > 0;
+    return null;
+end $$;
+
+create trigger drop_staged_mentions after delete on producers for each row execute function drop_staged_mentions();
