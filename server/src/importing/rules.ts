@@ -4,9 +4,10 @@ import type {Month, StatementLine} from '../../../domain/entities';
 import {formatMoney} from '../../../domain/format';
 import {grossAgrees, netOf} from '../../../domain/statement';
 import {bareNumber, entriesIn, groupBy, type Entry} from './entries';
+import type {RecordOf} from './records';
 import {problemAt, type Problem} from './report';
 
-export function grossOf({gross, liters, pricePerLiter}: Entry<'statements'>): number {
+export function grossOf({gross, liters, pricePerLiter}: RecordOf<'statements'>): number {
     return gross ?? amountOf(liters, pricePerLiter);
 }
 
@@ -77,12 +78,17 @@ function* arithmeticProblems(statement: Entry<'statements'>, lines?: StatementLi
     }
 }
 
+/** Two deliveries with one key, which their times do not set apart. */
+export function clashAt(index: number, earlier: number): Problem {
+    const message =
+        'coleta repetida, com o mesmo produtor, data, turno e tanque; se são duas, informe a hora de cada uma';
+    return problemAt({list: 'deliveries', index}, 'time', message, {list: 'deliveries', index: earlier});
+}
+
 /** What is wrong among one producer's entries. Without `storedLines`, a net is checked only against given lines. */
 export function* problemsAmong(entries: Entry[], storedLines?: (month: Month) => StatementLine[]): Generator<Problem> {
-    for (const {list, clashes} of entriesIn(entries, 'deliveries')) {
-        const message =
-            'coleta repetida (mesmo produtor, data, turno e tanque); se são duas, informe a hora de cada uma';
-        yield* clashes.map(([index, other]) => problemAt({list, index}, 'time', message, {list, index: other}));
+    for (const {clashes} of entriesIn(entries, 'deliveries')) {
+        yield* clashes.map(([index, earlier]) => clashAt(index, earlier));
     }
     const statements = entriesIn(entries, 'statements');
     yield* contradictions(entriesIn(entries, 'producers'), ({taxId}) => taxId, 'taxId', 'o produtor');

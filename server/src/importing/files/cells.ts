@@ -1,0 +1,92 @@
+import {dirname} from 'node:path';
+import {memoize} from '../memoize';
+import {locatePdf} from './documents';
+import {Illegible, illegible} from './findings';
+import type {Header} from './headers';
+import {markShownBy, readNumber, type DecimalMark} from './numbers';
+import {textOf, type Cell, type Sheet} from './sheets';
+import {TABLE_FORMS} from './tables';
+import {chooseTaxId, taxIdsFitting} from './taxIds';
+
+/** What reports write where there is nothing. */
+const NOTHING = /^([-–—/:. ]*|#?n\/?[ad]|null|none|nan|\\N|00\/00\/0+|0000-00-00)$/i;
+const MAX_CELL_LENGTH = 1000;
+
+/** Stands for a taxpayer number that only the list of members can settle. */
+export const UNDECIDED = Symbol('undecided');
+
+export interface CellContext {
+    file: string;
+    header: Header;
+    decimalMark(position: number): DecimalMark | undefined;
+    members?: Set<string>;
+}
+
+/** Gives the field's value, null for nothing, `UNDECIDED`, or an `Illegible` that says what is wrong. */
+export type CellReader = (cell: Cell) => unknown;
+
+/** The decimal marks that each column of numbers shows beyond doubt, by position. */
+export function marksShownIn(sheet: Sheet, header: Header): Map<number, Set<DecimalMark>> {
+    const shownBy = memoize((cell: Cell) => (typeof cell === 'string' && markShownBy(textOf(cell))) || null);
+    const numeric = header.columns.filter(column => column.form === 'number');
+    const marks = numeric.map(({position}) => [position, new Set<DecimalMark>()] as const);
+    try {
+        for (const {line, cells} of sheet.rows()) {
+            for (const [position, seen] of marks) {
+                const mark = line > header.line && shownBy(cells[position]);
+                if (mark) {
+                    seen.add(mark);
+                }
+            }
+        }
+    } catch (error) {
+        // The reading proper reports it, at its own line.
+        illegible(error);
+    }
+    return new Map(marks);
+}
+
+function valueOf(cell: Cell, text: string, column: Header['columns'][number], context: CellContext): unknown {
+    const {form, field, position} = column;
+    if (form === 'taxId') {
+        const fitting = taxIdsFitting(text);
+        return fitting.length === 1
+            ? fitting[0]
+            : context.members
+              ? chooseTaxId(text, fitting, context.members)
+              : UNDECIDED;
+    }
+    if (form === 'pdf') {
+        return locatePdf(dirname(context.file), String(cell).trim());
+    }
+    // A price such as 2,135 is written the Brazilian way, and no liter of milk costs thousands.
+    const usual = field === 'pricePerLiter' && text.includes(',') ? ',' : undefined;
+    const settle = (): DecimalMark | undefined =>
+        typeof cell === 'number' ? '.' : (usual ?? context.decimalMark(position));
+    const value = form === 'text' ? text : form === 'number' ? readNumber(text, settle) : form(text);
+    const {data, error} = TABLE_FORMS[context.header.table].rules[field]!.safeParse(value);
+    if (error) {
+        throw new Illegible(error.issues[0]!.message);
+    }
+    return data;
+}
+
+/** A reader for each of the header's columns. */
+export function cellReaders(context: CellContext): CellReader[] {
+    return context.header.columns.map(column =>
+        memoize((cell: Cell) => {
+            const text = textOf(cell);
+            if (column.optional ? NOTHING.test(text) : text === '') {
+                return column.optional ? null : new Illegible('não pode ficar vazia');
+            }
+            if (text.length > MAX_CELL_LENGTH) {
+                return new Illegible(`passa do limite de ${MAX_CELL_LENGTH} caracteres`);
+            }
+            try {
+                return valueOf(cell, text, column, context);
+            } catch (error) {
+                return new Illegible(`"${text.slice(0, 80)}" ${illegible(error).message}`);
+            }
+        }),
+    );
+}

@@ -1,0 +1,42 @@
+import {isUtf8} from 'node:buffer';
+import {decodeBuffer} from 'encoding-sniffer';
+import Papa from 'papaparse';
+import {Illegible} from './findings';
+import type {Row, Sheet} from './sheets';
+
+const SEPARATORS = [';', ',', '\t', '|'];
+/** In characters. A text is parsed a slice at a time, so that its rows are never all in memory. */
+const SLICE = 256 * 1024;
+
+function* rowsOf(text: string, delimiter: string, onProgress?: (fraction: number) => void): Generator<Row> {
+    let line = 1;
+    for (let start = 0; start < text.length;) {
+        const slice = text.slice(start, start + SLICE);
+        const isLast = start + SLICE >= text.length;
+        const parser = new Papa.Parser({delimiter, newline: '\n'});
+        const {data, errors, meta}: Papa.ParseResult<string[]> = parser.parse(slice, 0, !isLast);
+        const quoted = slice.includes('"');
+        for (const [index, cells] of data.entries()) {
+            if (errors[0]?.row === index) {
+                throw new Illegible('há aspas sem par nesta linha; o resto do arquivo não pôde ser lido', line);
+            }
+            yield {line, cells, unterminated: isLast && index === data.length - 1};
+            line += quoted ? cells.join('').split('\n').length : 1;
+        }
+        if (data.length === 0) {
+            throw new Illegible(`a linha tem aspas sem par ou passa do limite de ${SLICE} caracteres`, line);
+        }
+        start += isLast ? slice.length : meta.cursor;
+        onProgress?.(start / text.length);
+    }
+}
+
+export function decodeText(bytes: Buffer): string {
+    return decodeBuffer(bytes, {defaultEncoding: isUtf8(bytes) ? 'utf-8' : 'windows-1252'});
+}
+
+/** The text as each separator would split it. The header tells which is right; titles and decimal commas mislead. */
+export function csvReadings(bytes: Buffer): Sheet[] {
+    const text = decodeText(bytes).replace(/\r\n?/g, '\n');
+    return SEPARATORS.map(separator => ({separator, rows: onProgress => rowsOf(text, separator, onProgress)}));
+}

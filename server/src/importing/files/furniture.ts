@@ -1,0 +1,38 @@
+import type {Header} from './headers';
+import {plain, textOf, type Row} from './sheets';
+
+const TOTAL = /^(sub-? ?)?tota(l|is)( geral)?( (d[aeo]s? )?(descontos|produtor|mes|compra))?:?$/;
+const FOOTER =
+    /^\W*((sub-? ?)?tota(l|is)|grand total|soma|media|pag(ina|e)?|emitido|gerado|impresso|fim|\d+ (registros?|linhas?|rows?))\b/;
+const LONG_NUMBER = /\d{3}\.?\d{3}\.?\d{3}|\/\w{4}-\d\d/;
+
+export function isTotal(label: string): boolean {
+    return TOTAL.test(plain(label));
+}
+
+/** Empty, or a rule drawn with dashes. */
+export function isBlank({cells}: Row): boolean {
+    return cells.every(cell => /^[-=_*+ ]*$/.test(textOf(cell)));
+}
+
+/** The same for a title on each page of a report, whatever its page number. */
+export function wordingOf({cells}: Row): string {
+    return cells.map(textOf).join('').replace(/\d+/g, '0');
+}
+
+/** Whether a row that is no record is a report's total or footer, rather than a record with a mistake in it. */
+export function isFooter({cells}: Row, {columns}: Header): boolean {
+    const texts = cells.map(cell => plain(textOf(cell)));
+    const freeText = columns.filter(column => column.form === 'text').map(column => column.position);
+    const required = columns.filter(column => !column.optional).map(column => column.position);
+    const gaps = required.filter(position => !texts[position]).length;
+    const nameless = !texts[required[0]!];
+    const saysSo = texts.some((text, position) =>
+        required.includes(position) && !freeText.includes(position)
+            ? FOOTER.test(text)
+            : (gaps > 0 && TOTAL.test(text)) || (nameless && gaps > 1 && FOOTER.test(text)),
+    );
+    const [first = '', ...rest] = texts;
+    const alone = rest.every(text => !text) && /[a-z]{2}/.test(first) && !LONG_NUMBER.test(first);
+    return saysSo || (alone && (FOOTER.test(first) || !freeText.includes(0)));
+}

@@ -1,0 +1,109 @@
+import {memoize} from '../memoize';
+import type {Assembly} from './assembly';
+import {marksShownIn, UNDECIDED, type CellContext} from './cells';
+import {Illegible, illegible, problemIn, type Finding} from './findings';
+import {isBlank, isFooter, isTotal, wordingOf} from './furniture';
+import {asHeader, type Header, type Mapping} from './headers';
+import type {DecimalMark} from './numbers';
+import {rowReader, type RowReader} from './rows';
+import type {Row, Sheet} from './sheets';
+
+const LISTED_LINES = 10;
+
+/** What the tables of one import share. */
+export interface Reading {
+    mapping: Mapping;
+    assembly: Assembly;
+    /** Rows to read once it is known who the members are. */
+    postponed: ((members: Set<string>) => Iterable<Finding>)[];
+    onProgress(fraction: number): void;
+}
+
+export interface FoundTable {
+    sheet: Sheet;
+    header: Header;
+}
+
+function only(marks: Iterable<DecimalMark> = []): DecimalMark | undefined {
+    const [mark, other] = new Set(marks);
+    return other ? undefined : mark;
+}
+
+function* readTable(context: CellContext, sheet: Sheet, reading: Reading): Generator<Finding> {
+    const {file, header: top} = context;
+    const titles = new Set<string>();
+    const passedOver: number[] = [];
+    const laterReaders = new Map<Header, RowReader>();
+    let reader = rowReader(sheet, context);
+    let fullRows = 0;
+    let shortRows = 0;
+
+    function findingsOf(row: Row, {header, source, read}: RowReader): Finding[] {
+        const result = read(row);
+        if (result === UNDECIDED) {
+            reading.postponed.push(members => {
+                laterReaders.set(header, laterReaders.get(header) ?? rowReader(sheet, {...context, header, members}));
+                return findingsOf(row, laterReaders.get(header)!);
+            });
+            return [];
+        }
+        if (Array.isArray(result)) {
+            return isRecord(row, header, result[0]?.taxId) ? result : [];
+        }
+        if (header.table === 'discounts' && isTotal(result.label as string)) {
+            passedOver.push(row.line);
+            return [];
+        }
+        if (row.cells.length >= header.width) {
+            fullRows++;
+        } else if (shortRows++ === 0 && fullRows > 1 && row.unterminated) {
+            throw new Illegible('a última linha está incompleta; o arquivo parece cortado', row.line);
+        }
+        const finding = reading.assembly.add(header.table, result, source, row.line);
+        return finding ? [finding] : [];
+    }
+
+    /** Of a row that cannot be read. A report repeats its titles and header on each page, and has totals. */
+    function isRecord(row: Row, header: Header, taxId?: string): boolean {
+        if (!taxId) {
+            if (isBlank(row) || titles.has(wordingOf(row))) {
+                return false;
+            }
+            const next = asHeader(row, reading.mapping);
+            if (!next.fault) {
+                reader = rowReader(sheet, {...context, header: next});
+                return false;
+            }
+        }
+        return !(isFooter(row, header) && passedOver.push(row.line));
+    }
+
+    try {
+        for (const row of sheet.rows(reading.onProgress)) {
+            if (row.line > top.line) {
+                yield* findingsOf(row, reader);
+            } else if (row.line < top.line) {
+                titles.add(wordingOf(row));
+            }
+        }
+    } catch (error) {
+        const {line, message} = illegible(error);
+        yield {type: 'problem', cutShort: true, problem: problemIn({source: reader.source, line}, message)};
+    }
+    if (passedOver.length > 0) {
+        const lines = passedOver.slice(0, LISTED_LINES).join(', ') + (passedOver.length > LISTED_LINES ? '...' : '.');
+        const where = sheet.name ? ` na aba "${sheet.name}"` : '';
+        yield {type: 'skipped', skipped: {file, reason: `Linhas de total ou de rodapé${where}: ${lines}`}};
+    }
+}
+
+/** The tables of one file. A doubtful number is read like the others of its column, else like those of the file. */
+export function* readTables(file: string, tables: FoundTable[], reading: Reading): Generator<Finding> {
+    const marksIn = memoize(({sheet, header}: FoundTable) => marksShownIn(sheet, header));
+    for (const table of tables) {
+        const decimalMark = (position: number): DecimalMark | undefined =>
+            only(marksIn(table).get(position)) ??
+            only(tables.flatMap(each => [...marksIn(each).values()].flatMap(marks => [...marks])));
+        yield* readTable({file, header: table.header, decimalMark}, table.sheet, reading);
+    }
+}
