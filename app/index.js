@@ -1,0 +1,4 @@
+import {createServices} from './src/services';
+import {startApp} from './src/startApp';
+
+startApp(createServices());

@@ -1,0 +1,77 @@
+import {ListItem} from '@rneui/themed';
+import type {ComponentProps, PropsWithChildren, ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {colors, CONTROL_HEIGHT, space} from '../styles/theme';
+import {useLargeText} from '../styles/useLargeText';
+import {Icon, type IconName} from './Icon';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+interface Props {
+    title: string;
+    value?: string;
+    detail?: string;
+    /** For a total. */
+    strong?: boolean;
+    icon?: IconName;
+    onPress?: () => void;
+    /** At the end of a row that can be tapped. A chevron unless given. */
+    actionIcon?: IconName;
+    expanded?: boolean;
+}
+
+type Container = ComponentProps<typeof ListItem>['Component'];
+
+const styles = StyleSheet.create({
+    row: {
+        minHeight: CONTROL_HEIGHT,
+        paddingVertical: space.m,
+        paddingHorizontal: space.l,
+        backgroundColor: 'transparent',
+        borderColor: colors.divider,
+    },
+    content: {flex: 1, gap: space.xs},
+    line: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'baseline',
+        justifyContent: 'space-between',
+        columnGap: space.m,
+    },
+});
+
+/** A ruled row. The value drops below the title when the two do not fit; children go under both. */
+export function Row({
+    title,
+    value,
+    detail,
+    strong,
+    icon,
+    onPress,
+    actionIcon = 'chevron-right',
+    expanded,
+    children,
+}: PropsWithChildren<Props>): ReactElement {
+    const largeText = useLargeText();
+    return (
+        <ListItem
+            bottomDivider
+            accessible
+            pad={space.s}
+            Component={(onPress ? Touchable : View) as Container}
+            onPress={onPress}
+            aria-expanded={expanded}
+            containerStyle={styles.row}>
+            {icon && !largeText && <Icon name={icon} />}
+            <View style={styles.content}>
+                <View style={styles.line}>
+                    <Text variant={strong ? 'strong' : 'body'}>{title}</Text>
+                    {value !== undefined && <Text variant={strong ? 'heading' : 'strong'}>{value}</Text>}
+                </View>
+                {!!detail && <Text color={colors.muted}>{detail}</Text>}
+                {children}
+            </View>
+            {onPress && <Icon name={actionIcon} />}
+        </ListItem>
+    );
+}

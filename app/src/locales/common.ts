@@ -1,0 +1,58 @@
+import {translated} from './translated';
+
+export const APP_NAME = 'Conta do Leite';
+
+export const commonText = translated({
+    pt: {
+        back: 'Voltar',
+        cancel: 'Cancelar',
+        tryAgain: 'Tentar de novo',
+        refresh: 'Atualizar',
+        call: (number: string) => `Ligar para ${number}`,
+        cannotCall: 'Este aparelho não fez a ligação. Disque o número em um telefone.',
+        updatedAt: (time: string) => `Atualizado às ${time}`,
+        updatedOn: (time: string, date: string) => `Atualizado às ${time} de ${date}`,
+        notLoaded: 'Ainda não carregado',
+        loading: 'Buscando na cooperativa…',
+        waitingForSignal: 'Estes dados ainda não estão no celular. Eles chegam sozinhos quando houver conexão.',
+        previousMonth: 'Mês anterior',
+        nextMonth: 'Próximo mês',
+        chooseMonth: 'escolher outro mês',
+        previousYear: 'Ano anterior',
+        nextYear: 'Próximo ano',
+        banner: {
+            offline: 'Sem conexão. Você vê o que está salvo.',
+            weakSignal: 'Sinal fraco. Continuamos tentando.',
+            serverTrouble: 'O servidor está com problema. Vamos tentar de novo.',
+            signInPaused: 'Erraram sua senha muitas vezes. A atualização volta em até 15 minutos.',
+            inactive: 'Sua cooperativa não usa mais o aplicativo. Você vê o que ficou salvo.',
+            unsaved: 'O celular está cheio. Libere espaço para ver estes dados sem sinal.',
+        },
+    },
+    en: {
+        back: 'Back',
+        cancel: 'Cancel',
+        tryAgain: 'Try again',
+        refresh: 'Refresh',
+        call: number => `Call ${number}`,
+        cannotCall: 'This device did not make the call. Dial the number on a phone.',
+        updatedAt: time => `Updated at ${time}`,
+        updatedOn: (time, date) => `Updated at ${time} on ${date}`,
+        notLoaded: 'Not loaded yet',
+        loading: 'Fetching from the cooperative…',
+        waitingForSignal: 'These figures are not on the phone yet. They will arrive when there is a connection.',
+        previousMonth: 'Previous month',
+        nextMonth: 'Next month',
+        chooseMonth: 'choose another month',
+        previousYear: 'Previous year',
+        nextYear: 'Next year',
+        banner: {
+            offline: 'No connection. You see what is saved.',
+            weakSignal: 'Weak signal. Still trying.',
+            serverTrouble: 'The server is having trouble. We will try again.',
+            signInPaused: 'Someone got your password wrong many times. Updates resume within 15 minutes.',
+            inactive: 'Your cooperative no longer uses the app. You see what was saved.',
+            unsaved: 'The phone is full. Free some space to see these figures without signal.',
+        },
+    },
+});

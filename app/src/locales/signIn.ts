@@ -1,0 +1,88 @@
+import {translated} from './translated';
+
+export const signInText = translated({
+    pt: {
+        greeting: (name: string) => `Olá, ${name}`,
+        taxId: 'CPF ou CNPJ',
+        useLetters: 'CNPJ com letras?',
+        useDigits: 'Usar só números',
+        invalidTaxId: 'CPF ou CNPJ inválido. Confira os números.',
+        password: 'Senha',
+        missingPassword: 'Digite a senha.',
+        show: (label: string) => `Mostrar: ${label}`,
+        hide: (label: string) => `Esconder: ${label}`,
+        enter: 'Entrar',
+        forgot: 'Esqueci ou não tenho senha',
+        forgotHelp: 'Peça uma senha provisória à sua cooperativa. Com ela você entra e escolhe a sua.',
+        another: 'Entrar com outro CPF ou CNPJ',
+        draftsTitle: 'Apagar os rascunhos?',
+        draftsWarning: (count: number) =>
+            count === 1
+                ? 'Há 1 rascunho de nota neste celular. Ao trocar de CPF ou CNPJ, ele será apagado.'
+                : `Há ${count} rascunhos de nota neste celular. Ao trocar de CPF ou CNPJ, eles serão apagados.`,
+        noSignalTitle: 'Trocar sem sinal?',
+        noSignalWarning: 'O que está salvo neste celular será apagado, e só dá para entrar de novo com sinal.',
+        eraseAndSwitch: 'Apagar e trocar',
+        version: (version: string) => `Versão ${version}`,
+        wrongPassword: (left: number) =>
+            `Senha incorreta. ${left === 1 ? 'Resta 1 tentativa' : `Restam ${left} tentativas`} antes do bloqueio.`,
+        locked: (countdown: string) =>
+            `Cinco senhas erradas bloqueiam a entrada por 15 minutos. Tente de novo em ${countdown}.`,
+        lockOver: 'O bloqueio terminou. Pode tentar de novo.',
+        problem: {
+            notRegistered: 'Não cadastrado — procure sua cooperativa',
+            noPassword: 'Você ainda não tem senha. Peça uma senha provisória à sua cooperativa.',
+            temporaryExpired: 'A senha provisória venceu. Peça outra à sua cooperativa.',
+            firstNeedsSignal: 'A primeira entrada precisa de internet. Procure um lugar com sinal e tente de novo.',
+            cannotCheckHere:
+                'Desta vez a senha precisa ser conferida pela internet. Procure um lugar com sinal e tente de novo.',
+            serverTrouble: 'O servidor está com problema. Não é a sua senha. Tente de novo em alguns minutos.',
+            passwordWasChanged: 'Sua senha foi trocada. Digite a nova, ou a provisória que a cooperativa entregou.',
+            passwordNeeded: 'Digite sua senha para continuar.',
+            stillInactive: 'A cooperativa continua sem usar o aplicativo.',
+            weakPassword: 'Escolha uma senha diferente da atual e do seu CPF ou CNPJ.',
+            offline: 'Sem conexão. Procure um lugar com sinal e tente de novo.',
+            unreachable: 'O sinal está fraco e a resposta não chegou. Tente de novo.',
+        },
+    },
+    en: {
+        greeting: name => `Hello, ${name}`,
+        taxId: 'Taxpayer number',
+        useLetters: 'CNPJ with letters?',
+        useDigits: 'Use digits only',
+        invalidTaxId: 'Invalid taxpayer number. Check the digits.',
+        password: 'Password',
+        missingPassword: 'Type the password.',
+        show: label => `Show: ${label}`,
+        hide: label => `Hide: ${label}`,
+        enter: 'Enter',
+        forgot: 'I forgot or have no password',
+        forgotHelp: 'Ask your cooperative for a temporary password. With it you sign in and choose your own.',
+        another: 'Sign in with another taxpayer number',
+        draftsTitle: 'Erase the drafts?',
+        draftsWarning: count =>
+            `This phone has ${count === 1 ? '1 invoice draft' : `${count} invoice drafts`}, which switching will erase.`,
+        noSignalTitle: 'Switch without signal?',
+        noSignalWarning: 'What is saved on this phone will be erased, and signing in again needs signal.',
+        eraseAndSwitch: 'Erase and switch',
+        version: version => `Version ${version}`,
+        wrongPassword: left => `Wrong password. ${left === 1 ? '1 try' : `${left} tries`} left before the lock.`,
+        locked: countdown => `Five wrong passwords lock sign-in for 15 minutes. Try again in ${countdown}.`,
+        lockOver: 'The lock is over. You can try again.',
+        problem: {
+            notRegistered: 'Not registered — ask your cooperative',
+            noPassword: 'You have no password yet. Ask your cooperative for a temporary one.',
+            temporaryExpired: 'The temporary password has expired. Ask your cooperative for another.',
+            firstNeedsSignal: 'The first sign-in needs the internet. Find a place with signal and try again.',
+            cannotCheckHere: 'This time the password must be checked online. Find a place with signal and try again.',
+            serverTrouble: 'The server is having trouble. It is not your password. Try again in a few minutes.',
+            passwordWasChanged:
+                'Your password was changed. Type the new one, or the temporary one from the cooperative.',
+            passwordNeeded: 'Type your password to continue.',
+            stillInactive: 'The cooperative still does not use the app.',
+            weakPassword: 'Choose a password other than the current one and your taxpayer number.',
+            offline: 'No connection. Find a place with signal and try again.',
+            unreachable: 'The signal is weak and no answer came. Try again.',
+        },
+    },
+});

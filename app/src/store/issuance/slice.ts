@@ -1,0 +1,3 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const issuanceSlice = createSlice({name: 'issuance', initialState: {}, reducers: {}});

@@ -1,0 +1,3 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const privacySlice = createSlice({name: 'privacy', initialState: {}, reducers: {}});
