@@ -27,9 +27,13 @@ function inventPassword(): string {
     return [group(), group(), group()].join('-');
 }
 
+export function temporaryExpiry(now: Date): Date {
+    return new Date(now.getTime() + VALID_MS);
+}
+
 /** Replaces each member's password, lifts their lock and ends their sign-ins. */
 export async function resetPasswords(sql: Sql, members: Member[], now: Date): Promise<TemporaryPassword[]> {
-    const expiry = new Date(now.getTime() + VALID_MS);
+    const expiry = temporaryExpiry(now);
     const issued = members.map(({taxId, name, cooperative}) => ({
         taxId,
         name,
