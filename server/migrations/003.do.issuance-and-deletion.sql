@@ -21,6 +21,15 @@ create table products (
     primary key (producer_id, id)
 );
 
+-- Drafts that a phone was told had not arrived. One that is still on its way must not become an invoice after that.
+create table withdrawn_drafts (
+    producer_id uuid not null references producers on delete cascade,
+    id text not null,
+    primary key (producer_id, id)
+);
+
+create unique index invoices_issued_key on invoices (access_key) where direction = 'issued';
+
 create table deletion_requests (
     id uuid primary key default gen_random_uuid(),
     cooperative_id uuid not null references cooperatives,
