@@ -1,6 +1,9 @@
 import reactNative from '@react-native/eslint-config/flat';
 
 const TESTS = ['**/test/**', 'bench/**'];
+const JEST_GLOBALS = Object.fromEntries(
+    ['jest', 'expect', 'beforeAll', 'beforeEach', 'afterEach', 'afterAll'].map(name => [name, 'readonly']),
+);
 
 /** Holds one layer to what it may import. A later entry replaces an earlier one for the same file. */
 function forbid(files, group, message) {
@@ -17,7 +20,11 @@ export default [
         languageOptions: {globals: {Buffer: 'readonly', structuredClone: 'readonly', performance: 'readonly'}},
         rules: {'react-native/no-inline-styles': 'error', 'react/react-in-jsx-scope': 'off', 'no-void': 'off'},
     },
-    {files: ['**/*.js'], languageOptions: {parserOptions: {requireConfigFile: false}}},
+    {
+        files: ['**/*.js'],
+        languageOptions: {parserOptions: {requireConfigFile: false, babelOptions: {parserOpts: {plugins: ['jsx']}}}},
+    },
+    {files: ['app/test/**'], languageOptions: {globals: JEST_GLOBALS}},
     forbid(['domain/**'], ['**/app/**', '**/server/**', 'node:*', 'react*'], 'The domain is pure.'),
     forbid(['app/src/**'], NOT_IN_APP, 'A phone has neither the server nor Node.'),
     forbid(

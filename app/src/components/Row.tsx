@@ -1,5 +1,5 @@
-import {ListItem} from '@rneui/themed';
-import type {ComponentProps, PropsWithChildren, ReactElement} from 'react';
+import {ListItem, type ListItemProps} from '@rneui/themed';
+import type {PropsWithChildren, ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {colors, CONTROL_HEIGHT, space} from '../styles/theme';
 import {useLargeText} from '../styles/useLargeText';
@@ -20,8 +20,6 @@ interface Props {
     expanded?: boolean;
 }
 
-type Container = ComponentProps<typeof ListItem>['Component'];
-
 const styles = StyleSheet.create({
     row: {
         minHeight: CONTROL_HEIGHT,
@@ -31,11 +29,13 @@ const styles = StyleSheet.create({
         borderColor: colors.divider,
     },
     content: {flex: 1, gap: space.xs},
+    afterIcon: {marginLeft: space.s},
+    beforeIcon: {marginRight: space.s},
+    value: {marginLeft: 'auto'},
     line: {
         flexDirection: 'row',
         flexWrap: 'wrap',
         alignItems: 'baseline',
-        justifyContent: 'space-between',
         columnGap: space.m,
     },
 });
@@ -52,21 +52,25 @@ export function Row({
     expanded,
     children,
 }: PropsWithChildren<Props>): ReactElement {
-    const largeText = useLargeText();
+    const shownIcon = useLargeText() ? undefined : icon;
     return (
         <ListItem
             bottomDivider
             accessible
-            pad={space.s}
-            Component={(onPress ? Touchable : View) as Container}
+            pad={0}
+            Component={(onPress ? Touchable : View) as ListItemProps['Component']}
             onPress={onPress}
             aria-expanded={expanded}
             containerStyle={styles.row}>
-            {icon && !largeText && <Icon name={icon} />}
-            <View style={styles.content}>
+            {shownIcon && <Icon name={shownIcon} />}
+            <View style={[styles.content, shownIcon && styles.afterIcon, onPress && styles.beforeIcon]}>
                 <View style={styles.line}>
                     <Text variant={strong ? 'strong' : 'body'}>{title}</Text>
-                    {value !== undefined && <Text variant={strong ? 'heading' : 'strong'}>{value}</Text>}
+                    {value !== undefined && (
+                        <Text variant={strong ? 'heading' : 'strong'} style={styles.value}>
+                            {value}
+                        </Text>
+                    )}
                 </View>
                 {!!detail && <Text color={colors.muted}>{detail}</Text>}
                 {children}

@@ -21,6 +21,7 @@ export const paymentText = translated({
         store: 'Compras na loja',
         litersDiffer: (delivered: string, stated: string) =>
             `As coletas somam ${delivered}, e o demonstrativo traz ${stated}. Vale o demonstrativo.`,
+        noDeliveries: 'As coletas deste mês não foram lançadas. Vale o demonstrativo.',
         noPrice: 'Ainda sem preço para estimar',
         noPriceAdvice: 'A estimativa aparece quando a cooperativa informar um preço por litro.',
         empty: 'Nenhum pagamento neste mês',
@@ -47,6 +48,7 @@ export const paymentText = translated({
         store: 'Store purchases',
         litersDiffer: (delivered, stated) =>
             `The deliveries add up to ${delivered}, and the statement has ${stated}. The statement is authoritative.`,
+        noDeliveries: "This month's deliveries were not recorded. The statement is authoritative.",
         noPrice: 'No price to estimate with yet',
         noPriceAdvice: 'The estimate appears once the cooperative gives a price per liter.',
         empty: 'No payment in this month',

@@ -28,7 +28,14 @@ export function ClosedMonth({records, statement}: Props): ReactElement {
             </Headline>
             {net < 0 && <NoticeBar tone="warning" message={text.negative} />}
             {delivered !== null && (
-                <NoticeBar tone="info" message={text.litersDiffer(formatLiters(delivered), formatLiters(liters))} />
+                <NoticeBar
+                    tone="info"
+                    message={
+                        records.pickups.length > 0
+                            ? text.litersDiffer(formatLiters(delivered), formatLiters(liters))
+                            : text.noDeliveries
+                    }
+                />
             )}
             <StatementDownload statement={statement} />
             <Breakdown figures={statement} netLabel={text.net} />

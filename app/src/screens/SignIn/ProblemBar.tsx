@@ -23,9 +23,10 @@ function Countdown({lock}: {lock: Lock}): ReactElement {
 /** What went wrong with the last sign-in, check or change of password, and what to do next. */
 export function ProblemBar(): ReactElement | null {
     const problem = useAppSelector(state => state.session.problem);
-    switch (problem?.kind) {
-        case undefined:
-            return null;
+    if (!problem) {
+        return null;
+    }
+    switch (problem.kind) {
         case 'locked':
             return <Countdown key={problem.lock.from} lock={problem.lock} />;
         case 'wrongPassword':

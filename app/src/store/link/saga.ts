@@ -48,7 +48,7 @@ export function* linkSaga(): Saga {
     const {device} = yield* getServices();
     yield* all([
         call(keepDate, device),
-        call(follow, device.watchConnection, 'connected', connectionChanged),
-        call(follow, device.watchForeground, 'foreground', foregroundChanged),
+        call(() => follow(device.watchConnection, 'connected', connectionChanged)),
+        call(() => follow(device.watchForeground, 'foreground', foregroundChanged)),
     ]);
 }

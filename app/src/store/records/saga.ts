@@ -1,4 +1,4 @@
-import {isAnyOf, type UnknownAction} from '@reduxjs/toolkit';
+import {isAnyOf, type Action} from '@reduxjs/toolkit';
 import {all, call, delay, fork, join, put, race, takeEvery, takeLatest} from 'typed-redux-saga';
 import {isMonth, MINUTE_MS} from '../../../../domain/calendar';
 import {syncKeys} from '../../../../domain/sync';
@@ -16,7 +16,7 @@ import {syncPage} from './sync';
 
 const REFRESH_WHILE_OPEN_MS = 15 * MINUTE_MS;
 
-function restartsSync(action: UnknownAction): boolean {
+function restartsSync(action: Action): boolean {
     return isAnyOf(connectionChanged, foregroundChanged)(action)
         ? action.payload
         : isAnyOf(opened, locked, passwordReplaced, syncRequested)(action);
@@ -34,7 +34,10 @@ function* keepInSync(): Saga {
 
 function* fetchIfOutsideWindow({payload: key}: ReturnType<typeof partViewed>): Saga {
     if (!syncKeys((yield* getState()).link.today).includes(key)) {
-        yield* race([call(until, state => !selectMayRead(state)), call(() => persistently(() => fetchPeriod(key)))]);
+        yield* race([
+            call(() => until(state => !selectMayRead(state))),
+            call(() => persistently(() => fetchPeriod(key))),
+        ]);
     }
 }
 

@@ -1,0 +1,2 @@
+/** Stands in for react-native-config. A test fills in `API_URL`. */
+export default {};

@@ -1,0 +1,20 @@
+// The real server, in a process of its own, since Jest cannot load it. It takes calls from ./server.js.
+import {startTestServer} from '../../../server/test/support/server';
+
+const server = await startTestServer();
+const calls = {
+    ...server,
+    address: () => server.url,
+    query: (...args) => server.db.query(...args),
+    async run(module, name, ...args) {
+        return (await import(`../../../${module}`))[name](...args);
+    },
+};
+
+process.on('message', ({id, name, args}) => {
+    (async () => calls[name](...args))().then(
+        result => process.send({id, result}),
+        error => process.send({id, error: error.stack}),
+    );
+});
+process.once('disconnect', () => server.close().finally(() => process.exit()));
