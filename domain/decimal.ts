@@ -1,3 +1,6 @@
+import {decimalsOf} from './amounts';
+import {formatNumber} from './format';
+
 export type DecimalProblem = 'notANumber' | 'ambiguous';
 
 const WITH_COMMA = /^(\d*|[1-9]\d{0,2}(\.\d{3})+)(,\d*)?$/;
@@ -18,4 +21,9 @@ export function parseDecimal(typed: string): number | DecimalProblem {
         return 'ambiguous';
     }
     return Number(sign + (comma ? digits.replace(/\./g, '').replace(',', '.') : digits));
+}
+
+/** For a field: every decimal, and no thousands separator, so that it reads back as the same number. */
+export function asTyped(value: number, minDecimals = 0): string {
+    return formatNumber(value, minDecimals, decimalsOf(value)).replace(/\./g, '');
 }

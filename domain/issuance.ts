@@ -1,15 +1,16 @@
 import {amountOf, decimalsOf, sum} from './amounts';
 import {parseDecimal, type DecimalProblem} from './decimal';
-import type {CustomerFields, DraftLine, InvoiceDraft, ProductFields} from './entities';
+import type {CustomerFields, DraftLine, InvoiceDraft, InvoiceLine, ProductFields} from './entities';
+import {formatNumber} from './format';
 import {isValidTaxId, normalizeTaxId} from './taxId';
 
 export const MAX_LINES = 100;
 /** Customers, and also products, of one producer: the phone keeps them all. */
 export const MAX_REGISTRATIONS = 500;
-export const MAX_LENGTHS = {name: 120, city: 60, address: 200, stateRegistration: 20, code: 60, unit: 20, ncm: 10};
+const MAX_LENGTHS = {name: 120, city: 60, address: 200, stateRegistration: 20, code: 60, unit: 20};
 /** As many as an NF-e carries. */
-export const QTY_DECIMALS = 4;
-export const PRICE_DECIMALS = 10;
+const QTY_DECIMALS = 4;
+const PRICE_DECIMALS = 10;
 const MAX_FIGURE = 10_000_000;
 const MAX_TOTAL = 100_000_000_000;
 
@@ -62,7 +63,7 @@ function positive(decimals: number): Rule<number> {
 const taxId: Rule<string> = given =>
     isValidTaxId(textOf(given)) ? {value: normalizeTaxId(textOf(given))} : {problem: 'badTaxId'};
 
-const ncm: Rule<string> = given => {
+const ncmCode: Rule<string> = given => {
     const digits = textOf(given).replace(/[. ]/g, '');
     return /^\d{8}$/.test(digits) ? {value: digits} : {problem: 'badNcm'};
 };
@@ -80,7 +81,7 @@ export const PRODUCT_RULES: Rules<ProductFields> = {
     code: required(words(MAX_LENGTHS.code)),
     unit: required(words(MAX_LENGTHS.unit)),
     price: required(positive(PRICE_DECIMALS)),
-    ncm: optional(ncm),
+    ncm: optional(ncmCode),
 };
 
 export const LINE_RULES: Rules<DraftLine> = {
@@ -104,8 +105,17 @@ export function checkFields<T>(rules: Rules<T>, given: Partial<Record<keyof T, G
 }
 
 /** Each line is rounded on its own, as on an NF-e. */
-export function totalOf(lines: DraftLine[]): number {
+function totalOf(lines: DraftLine[]): number {
     return sum(lines.map(line => amountOf(line.qty, line.price)));
+}
+
+export function invoiceLineOf(line: DraftLine, {name, code, unit, ncm}: Omit<ProductFields, 'price'>): InvoiceLine {
+    return {...line, name, code, unit, ncm, total: amountOf(line.qty, line.price)};
+}
+
+/** `2,5 kg × R$ 42,90`, with every decimal that goes on the invoice. */
+export function formatLine({qty, unit, price}: InvoiceLine): string {
+    return `${formatNumber(qty, 0, QTY_DECIMALS)} ${unit} × R$ ${formatNumber(price, 2, PRICE_DECIMALS)}`;
 }
 
 export type DraftContent = Pick<InvoiceDraft, 'customerId' | 'lines' | 'total'>;

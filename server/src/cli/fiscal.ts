@@ -1,8 +1,8 @@
 import {createReadStream} from 'node:fs';
 import {buffer} from 'node:stream/consumers';
 import type {Command} from 'commander';
-import {formatDate, formatMoney, formatNumber} from '../../../domain/format';
-import {PRICE_DECIMALS, QTY_DECIMALS} from '../../../domain/issuance';
+import {formatDate, formatMoney} from '../../../domain/format';
+import {formatLine} from '../../../domain/issuance';
 import {formatTaxId} from '../../../domain/taxId';
 import type {FiscalOrder} from '../queries/issuedInvoices';
 import {coopClientFromSettings} from './coopClient';
@@ -29,8 +29,7 @@ function describe({id, issuedAt, value, issuer, customer, lines}: FiscalOrder): 
             detailLine(
                 `Produto ${line.code}: ${line.name}`,
                 line.ncm && `NCM ${line.ncm}`,
-                `${formatNumber(line.qty, 0, QTY_DECIMALS)} ${line.unit} x ` +
-                    `R$ ${formatNumber(line.price, 2, PRICE_DECIMALS)} = ${formatMoney(line.total)}`,
+                `${formatLine(line)} = ${formatMoney(line.total)}`,
             ),
         ),
     ].join('\n');

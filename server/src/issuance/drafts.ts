@@ -1,7 +1,6 @@
 import {isDeepStrictEqual} from 'node:util';
-import {amountOf} from '../../../domain/amounts';
 import type {Invoice} from '../../../domain/entities';
-import type {DraftContent} from '../../../domain/issuance';
+import {invoiceLineOf, type DraftContent} from '../../../domain/issuance';
 import type {Sql} from '../database/database';
 import {found, Refusal} from '../errors';
 import {insertAuditEntry} from '../queries/audit';
@@ -31,14 +30,13 @@ async function copyRegistrations(
     draft: DraftContent,
 ): Promise<Required<Pick<Invoice, 'customer' | 'lines'>>> {
     const customer = registered(await listCustomers(sql, producerId), draft.customerId, 'Cliente não cadastrado.');
-    const {id, taxId, city, address, stateRegistration} = customer;
+    const {id, name, taxId, city, address, stateRegistration} = customer;
     const products = await listProducts(sql, producerId);
     return {
-        customer: {id, name: customer.name, taxId, city, address, stateRegistration},
-        lines: draft.lines.map(line => {
-            const {name, code, unit, ncm} = registered(products, line.productId, 'Produto não cadastrado.');
-            return {...line, name, code, unit, ncm, total: amountOf(line.qty, line.price)};
-        }),
+        customer: {id, name, taxId, city, address, stateRegistration},
+        lines: draft.lines.map(line =>
+            invoiceLineOf(line, registered(products, line.productId, 'Produto não cadastrado.')),
+        ),
     };
 }
 

@@ -58,7 +58,7 @@ export function registryRoutes<Fields>(
             throw new Refusal('in_use');
         }
         await registry.remove(sql, producerId, id);
-        return {};
+        return {id};
     });
 
     router
