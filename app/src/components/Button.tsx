@@ -13,6 +13,8 @@ interface Props {
     icon?: IconName;
     /** Shows a spinner and ignores taps. */
     busy?: boolean;
+    /** Ignores taps, for a moment too short to be worth showing. */
+    inert?: boolean;
 }
 
 const KINDS = {
@@ -36,13 +38,13 @@ const styles = StyleSheet.create({
     underlined: {textDecorationLine: 'underline'},
 });
 
-export function Button({label, onPress, kind = 'primary', icon, busy = false}: Props): ReactElement {
+export function Button({label, onPress, kind = 'primary', icon, busy = false, inert = false}: Props): ReactElement {
     const {ink, ground, edge, pressed} = KINDS[kind];
     const largeText = useLargeText();
     return (
         <Touchable
             onPress={onPress}
-            disabled={busy}
+            disabled={busy || inert}
             aria-busy={busy}
             pressedColor={pressed}
             style={[styles.button, kind === 'link' && styles.link, {backgroundColor: ground, borderColor: edge}]}>

@@ -22,7 +22,7 @@ export type RootState = ReturnType<typeof slices>;
 /** No slice has to remember to clear itself when the producer changes. */
 export function reducer(state: RootState | undefined, action: UnknownAction): RootState {
     if (wipeStarted.match(action)) {
-        return slices({link: state?.link}, action);
+        return slices({link: state?.link, privacy: state?.privacy}, action);
     }
     return slices(accountAttached.match(action) ? {link: state?.link, session: state?.session} : state, action);
 }

@@ -17,6 +17,7 @@ import {selectTaxId} from '../../store/session/selectors';
 import {signInSubmitted} from '../../store/session/slice';
 import {colors} from '../../styles/theme';
 import {useLargeText} from '../../styles/useLargeText';
+import {DeletionNotice} from '../Privacy/DeletionNotice';
 import {AnotherNumberLink} from './AnotherNumberLink';
 import {ForgotPassword} from './ForgotPassword';
 import {ProblemBar} from './ProblemBar';
@@ -55,6 +56,7 @@ export default function SignInForm(): ReactElement {
 
     return (
         <Screen title={APP_NAME} footer={<Button label={text.enter} busy={busy} onPress={submit} />}>
+            <DeletionNotice />
             <Block>
                 {!largeText && (
                     <View style={styles.logo}>
