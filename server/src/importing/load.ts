@@ -84,8 +84,10 @@ function wantedBy({producerId, entries}: Account): Wanted {
 async function loadLedgers(run: Run, members: Account[]): Promise<void> {
     const {sql, cooperativeId, report, unsound} = run;
     const concerned = members.filter(({entries}) => entries.some(entry => entry.list !== 'deliveries'));
-    const keys = concerned.flatMap(({entries}) => givenInvoices(entries).flatMap(({accessKey}) => accessKey ?? []));
     const stored = await readLedgers(sql, concerned.map(wantedBy));
+    const keys = concerned
+        .flatMap(({producerId, entries}) => [...givenInvoices(entries), ...(stored.get(producerId)?.invoices ?? [])])
+        .flatMap(({accessKey}) => accessKey ?? []);
     const cancelledKeys = new Set(await findCancelledKeys(sql, cooperativeId, keys));
     const writes = new Map<string, Ledger>();
     for (const account of members) {
