@@ -1,6 +1,7 @@
 import {InvalidArgumentError, type Command} from 'commander';
 import {isMonth} from '../../../domain/calendar';
 import type {Month} from '../../../domain/entities';
+import type {Remarks} from '../importing/files/findings';
 import {coopClientFromSettings, ServerRefusal} from './coopClient';
 import {withProgress} from './importProgress';
 import {print, printable} from './output';
@@ -19,18 +20,22 @@ function monthArgument(text: string): Month {
     return text;
 }
 
+async function warnOf(remarks: Remarks): Promise<void> {
+    const {describeProblems} = await import('./importText');
+    const lines = [...remarks.notes, ...(remarks.problemCount > 0 ? [describeProblems(remarks)] : [])];
+    lines.forEach(line => console.error(printable(line)));
+}
+
 async function runImport(paths: string[], {map, ...options}: Options, command: Command): Promise<void> {
     const client = coopClientFromSettings();
     const {readMapping} = await import('../importing/files/mapping');
     const {uploadFiles} = await import('../importing/files/upload');
-    const {describeImport, describeProblems} = await import('./importText');
+    const {describeImport} = await import('./importText');
     const mapping = readMapping(map);
-    const {counts, ...findings} = await withProgress('Gravando...', onProgress =>
+    const {counts, notes, ...findings} = await withProgress('Gravando...', onProgress =>
         uploadFiles(client, paths, {...options, mapping, onProgress}),
     );
-    if (findings.problemCount > 0) {
-        console.error(printable(describeProblems(findings)));
-    }
+    await warnOf({...findings, notes});
     if (!counts) {
         const advice = options.skipInvalid ? 'Não dá para separar os produtores afetados: corrija' : 'Corrija';
         const message = `Nada foi carregado. ${advice} os arquivos e importe de novo.`;
@@ -42,15 +47,13 @@ async function runImport(paths: string[], {map, ...options}: Options, command: C
 async function runCheck(paths: string[], {map}: Options, command: Command): Promise<void> {
     const {readMapping} = await import('../importing/files/mapping');
     const {checkFiles} = await import('../importing/files/check');
-    const {describeCheck, describeProblems} = await import('./importText');
+    const {describeCheck} = await import('./importText');
     const mapping = readMapping(map);
     const check = await withProgress('Conferindo...', onProgress => checkFiles(paths, {mapping, onProgress}));
     const {records, skipped, problems} = check;
     print(command, {records, skipped, problems}, describeCheck(check));
-    if (check.problemCount > 0) {
-        console.error(printable(describeProblems(check)));
-        process.exitCode = 1;
-    }
+    await warnOf(check);
+    process.exitCode = check.problemCount > 0 ? 1 : 0;
 }
 
 export function addImportCommands(program: Command): void {

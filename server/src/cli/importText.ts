@@ -1,7 +1,7 @@
 import {formatNumber} from '../../../domain/format';
 import {groupBy} from '../importing/entries';
 import {RECORD_KINDS, type Check, type CheckedRecord} from '../importing/files/check';
-import type {SkippedFile} from '../importing/files/findings';
+import type {Remarks, SkippedFile} from '../importing/files/findings';
 import {TABLE_FORMS} from '../importing/files/tables';
 import type {Outcome} from '../importing/files/upload';
 import type {Counts, Report} from '../importing/report';
@@ -53,7 +53,7 @@ function skippedLines(skipped: SkippedFile[]): string[] {
     ]);
 }
 
-export function describeProblems({problems, problemCount}: Pick<Check, 'problems' | 'problemCount'>): string {
+export function describeProblems({problems, problemCount}: Remarks): string {
     const shown = problemCount > problems.length ? ` (acima, os primeiros ${formatNumber(problems.length)})` : '';
     return [
         ...problems

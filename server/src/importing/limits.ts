@@ -16,9 +16,12 @@ export const LIMITS = {
     batchHours: 6,
     files: 200_000,
     folderDepth: 20,
-    textBytes: 128 * MB,
+    textBytes: 256 * MB,
+    lines: 3_000_000,
     /** Once unzipped. */
-    workbookBytes: 128 * MB,
+    workbookBytes: 480 * MB,
+    /** Rows times columns, empty cells included, over all sheets. */
+    workbookCells: 50_000_000,
     pdfBytes: 8 * MB,
     /** Problems past this many are counted, not listed. */
     listedProblems: 1000,

@@ -1,13 +1,9 @@
 import {bareNumber} from '../entries';
 import type {RecordOf, Table} from '../records';
-import {problemIn, type Finding, type FoundRecord, type Origin, type Source} from './findings';
+import {problemIn, tableName, type Finding, type FoundRecord, type Origin, type Source} from './findings';
 import type {Fields} from './rows';
 
 type Purchase = RecordOf<'purchases'>;
-
-function isSameTable(one: Source, other: Source): boolean {
-    return one.file === other.file && one.sheet === other.sheet;
-}
 
 /** Turns an import's rows into records. A purchase spans rows, so purchases come last. */
 export class Assembly {
@@ -29,7 +25,7 @@ export class Assembly {
 
     private addItem(fields: Fields, origin: Origin): Finding | undefined {
         const {taxId, number, date, ...item} = fields as Omit<Purchase, 'items'> & Purchase['items'][number];
-        const key = [origin.source.file, origin.source.sheet, taxId, bareNumber(number)].join('\n');
+        const key = [tableName(origin.source), taxId, bareNumber(number)].join('\n');
         const first = this.purchases.get(key);
         if (!first) {
             this.purchases.set(key, {
@@ -52,10 +48,10 @@ export class Assembly {
         const key = [taxId, month, label].join('\n');
         const first = this.lines.get(key) ?? origin;
         this.lines.set(key, first);
-        if (isSameTable(first.source, origin.source)) {
+        if (tableName(first.source) === tableName(origin.source)) {
             return undefined;
         }
-        const text = `"${label}" deste produtor e mês também está na linha ${first.line} de ${first.source.file}; importe só uma das tabelas`;
+        const text = `"${label}" deste produtor e mês também está na linha ${first.line} de ${tableName(first.source)}; importe só uma das tabelas`;
         return {type: 'problem', taxId, problem: problemIn(origin, text, 'label')};
     }
 }

@@ -3,13 +3,14 @@ import {memoize} from '../memoize';
 import {locatePdf} from './documents';
 import {Illegible, illegible} from './findings';
 import type {Header} from './headers';
-import {markShownBy, readNumber, type DecimalMark} from './numbers';
+import {markShownBy, readNumber, withoutUnit, type DecimalMark} from './numbers';
 import {textOf, type Cell, type Sheet} from './sheets';
 import {TABLE_FORMS} from './tables';
 import {chooseTaxId, taxIdsFitting} from './taxIds';
 
 /** What reports write where there is nothing. */
 const NOTHING = /^([-–—/:. ]*|#?n\/?[ad]|null|none|nan|\\N|00\/00\/0+|0000-00-00)$/i;
+const FORMULA_ERROR = /^(#[\p{Lu}/0]+[!?]|#N\/[AD]|#{3,}|Erro?:\d{3})$/u;
 const MAX_CELL_LENGTH = 1000;
 
 /** Stands for a taxpayer number that only the list of members can settle. */
@@ -27,12 +28,17 @@ export type CellReader = (cell: Cell) => unknown;
 
 /** The decimal marks that each column of numbers shows beyond doubt, by position. */
 export function marksShownIn(sheet: Sheet, header: Header): Map<number, Set<DecimalMark>> {
-    const shownBy = memoize((cell: Cell) => (typeof cell === 'string' && markShownBy(textOf(cell))) || null);
     const numeric = header.columns.filter(column => column.form === 'number');
-    const marks = numeric.map(({position}) => [position, new Set<DecimalMark>()] as const);
+    const marks = numeric.map(({position, field}) => ({
+        position,
+        seen: new Set<DecimalMark>(),
+        shownBy: memoize(
+            (cell: Cell) => (typeof cell === 'string' && markShownBy(withoutUnit(textOf(cell), field))) || null,
+        ),
+    }));
     try {
         for (const {line, cells} of sheet.rows()) {
-            for (const [position, seen] of marks) {
+            for (const {position, seen, shownBy} of marks) {
                 const mark = line > header.line && shownBy(cells[position]);
                 if (mark) {
                     seen.add(mark);
@@ -43,7 +49,7 @@ export function marksShownIn(sheet: Sheet, header: Header): Map<number, Set<Deci
         // The reading proper reports it, at its own line.
         illegible(error);
     }
-    return new Map(marks);
+    return new Map(marks.map(({position, seen}) => [position, seen]));
 }
 
 function valueOf(cell: Cell, text: string, column: Header['columns'][number], context: CellContext): unknown {
@@ -61,9 +67,10 @@ function valueOf(cell: Cell, text: string, column: Header['columns'][number], co
     }
     // A price such as 2,135 is written the Brazilian way, and no liter of milk costs thousands.
     const usual = field === 'pricePerLiter' && text.includes(',') ? ',' : undefined;
-    const settle = (): DecimalMark | undefined =>
-        typeof cell === 'number' ? '.' : (usual ?? context.decimalMark(position));
-    const value = form === 'text' ? text : form === 'number' ? readNumber(text, settle) : form(text);
+    const settle = (): DecimalMark | undefined => usual ?? context.decimalMark(position);
+    const asNumber = (): number =>
+        typeof cell === 'number' ? Number(text) : readNumber(withoutUnit(text, field), settle);
+    const value = form === 'text' ? text : form === 'number' ? asNumber() : form(text);
     const {data, error} = TABLE_FORMS[context.header.table].rules[field]!.safeParse(value);
     if (error) {
         throw new Illegible(error.issues[0]!.message);
@@ -81,6 +88,9 @@ export function cellReaders(context: CellContext): CellReader[] {
             }
             if (text.length > MAX_CELL_LENGTH) {
                 return new Illegible(`passa do limite de ${MAX_CELL_LENGTH} caracteres`);
+            }
+            if (FORMULA_ERROR.test(text)) {
+                return new Illegible(`"${text}" é um erro da planilha; corrija a fórmula ou alargue a coluna`);
             }
             try {
                 return valueOf(cell, text, column, context);

@@ -9,7 +9,7 @@ import {readNfe} from '../nfe/read';
 import type {RecordOf} from '../records';
 import {addProblem, type Problem} from '../report';
 import {clashAt, givenLines, grossOf, lineOf, problemsAmong} from '../rules';
-import {problemIn, type FileProblem, type FoundRecord, type SkippedFile} from './findings';
+import {addRemark, noRemarks, problemIn, tableName, type FoundRecord, type Remarks} from './findings';
 import {Origins} from './origins';
 import {readFiles, type ReadOptions} from './readFiles';
 
@@ -26,11 +26,8 @@ export const RECORD_KINDS = {
 /** The kind of a line or an invoice is its `type` here. */
 export type CheckedRecord = {kind: (typeof RECORD_KINDS)[keyof typeof RECORD_KINDS]} & Record<string, unknown>;
 
-export interface Check {
+export interface Check extends Remarks {
     records: CheckedRecord[];
-    skipped: SkippedFile[];
-    problems: FileProblem[];
-    problemCount: number;
 }
 
 function asNewInvoice({kind, month, status, ...fields}: Omit<RecordOf<'invoices'>, 'taxId'>): CheckedRecord {
@@ -70,16 +67,18 @@ function clashFinder(): (delivery: RecordOf<'deliveries'>, index: number) => num
 
 /** How files are read, with every problem that can be told without the server. */
 export async function checkFiles(paths: string[], options: ReadOptions): Promise<Check> {
-    const check: Check = {records: [], skipped: [], problems: [], problemCount: 0};
+    const check: Check = {records: [], ...noRemarks()};
     const origins = new Origins();
     const entries: Entry[] = [];
+    const rows: FoundRecord[] = [];
+    const tables: string[] = [];
     const findClash = clashFinder();
     const report = (problem: Problem): void => addProblem(check, origins.locate(problem));
 
     function takeRecord(found: FoundRecord): void {
         const {list, record} = found;
         const index = origins.add(list, found);
-        check.records.push(asNew(found));
+        rows.push(found);
         if (list !== 'deliveries') {
             entries.push({list, index, ...record} as Entry);
             return;
@@ -115,12 +114,17 @@ export async function checkFiles(paths: string[], options: ReadOptions): Promise
             takeRecord(finding);
         } else if (finding.type === 'xml') {
             takeXml(finding.file, finding.bytes);
-        } else if (finding.type === 'skipped') {
-            check.skipped.push(finding.skipped);
         } else {
-            addProblem(check, finding.problem);
+            addRemark(check, finding);
+        }
+        if (finding.type === 'table') {
+            tables.push(tableName(finding.source));
         }
     });
+    // Back into the files' order: purchases, and rows that waited for the list of members, came last.
+    const rowsIn = groupBy(rows, row => tableName(row.source));
+    const inOrder = tables.flatMap(table => rowsIn.get(table)?.sort((one, other) => one.line - other.line) ?? []);
+    check.records = inOrder.map(asNew).concat(check.records);
 
     const byProducer = groupBy(entries, entry => entry.taxId);
     for (const own of byProducer.values()) {

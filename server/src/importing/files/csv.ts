@@ -1,6 +1,8 @@
 import {isUtf8} from 'node:buffer';
 import {decodeBuffer} from 'encoding-sniffer';
 import Papa from 'papaparse';
+import {formatNumber} from '../../../../domain/format';
+import {LIMITS} from '../limits';
 import {Illegible} from './findings';
 import type {Row, Sheet} from './sheets';
 
@@ -31,6 +33,14 @@ function* rowsOf(text: string, delimiter: string, onProgress?: (fraction: number
     }
 }
 
+function hasMoreLines(text: string, limit: number): boolean {
+    let count = 0;
+    for (let end = text.indexOf('\n'); end >= 0 && count <= limit; end = text.indexOf('\n', end + 1)) {
+        count++;
+    }
+    return count > limit;
+}
+
 export function decodeText(bytes: Buffer): string {
     return decodeBuffer(bytes, {defaultEncoding: isUtf8(bytes) ? 'utf-8' : 'windows-1252'});
 }
@@ -38,5 +48,13 @@ export function decodeText(bytes: Buffer): string {
 /** The text as each separator would split it. The header tells which is right; titles and decimal commas mislead. */
 export function csvReadings(bytes: Buffer): Sheet[] {
     const text = decodeText(bytes).replace(/\r\n?/g, '\n');
+    if (/^\s*<[!?a-z]|^%PDF|\0/i.test(text.slice(0, 8))) {
+        throw new Illegible(
+            'o conteúdo não é CSV nem xlsx; abra o arquivo em uma planilha e salve em um desses formatos',
+        );
+    }
+    if (hasMoreLines(text, LIMITS.lines)) {
+        throw new Illegible(`passa do limite de ${formatNumber(LIMITS.lines)} linhas; importe em partes`);
+    }
     return SEPARATORS.map(separator => ({separator, rows: onProgress => rowsOf(text, separator, onProgress)}));
 }

@@ -63,11 +63,13 @@ export function readMonth(written: string): Month {
 }
 
 function minutesFrom(text: string): number | undefined {
-    if (/^0[.,](\d|\d{3,}|25|75)$/.test(text)) {
+    if (/^0[.,](\d|\d{3,}|25|75)$|^[3-6]\d{4}[.,]\d+$/.test(text)) {
         // A spreadsheet's fraction of a day.
-        return Math.floor(Math.round(Number(text.replace(',', '.')) * 86_400) / 60);
+        return Math.floor(Math.round((Number(text.replace(',', '.')) % 1) * 86_400) / 60);
     }
-    const clock = /^(\d\d??)(?: ?[:h.]? ?([0-5]\d)(?::?[0-5]\d(?:[.,]\d+)?)?)? ?(?:hs?|min|([ap])\.?m\.?)?$/.exec(text);
+    const clock = /^(\d\d??)(?: ?[:h.]? ?([0-5]\d)(?::?[0-5]\d(?:[.,]\d+)?)?)? ?(?:hr?s?|m|min|([ap])\.?m\.?)?$/.exec(
+        text,
+    );
     const [, hours, minutes = 0, half] = clock ?? [];
     const hour = half ? (Number(hours) % 12) + (half === 'p' ? 12 : 0) : Number(hours);
     return hour < 24 ? hour * 60 + Number(minutes) : undefined;

@@ -21,7 +21,7 @@ export function wordingOf({cells}: Row): string {
 }
 
 /** Whether a row that is no record is a report's total or footer, rather than a record with a mistake in it. */
-export function isFooter({cells}: Row, {columns}: Header): boolean {
+export function isFooter({cells}: Row, {columns}: Header, taxId?: string): boolean {
     const texts = cells.map(cell => plain(textOf(cell)));
     const freeText = columns.filter(column => column.form === 'text').map(column => column.position);
     const required = columns.filter(column => !column.optional).map(column => column.position);
@@ -33,6 +33,6 @@ export function isFooter({cells}: Row, {columns}: Header): boolean {
             : (gaps > 0 && TOTAL.test(text)) || (nameless && gaps > 1 && FOOTER.test(text)),
     );
     const [first = '', ...rest] = texts;
-    const alone = rest.every(text => !text) && /[a-z]{2}/.test(first) && !LONG_NUMBER.test(first);
+    const alone = !taxId && rest.every(text => !text) && /[a-z]{2}/.test(first) && !LONG_NUMBER.test(first);
     return saysSo || (alone && (FOOTER.test(first) || !freeText.includes(0)));
 }

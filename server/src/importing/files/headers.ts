@@ -1,6 +1,9 @@
+import {isValidTaxId} from '../../../../domain/taxId';
+import {memoize} from '../memoize';
 import {TABLES, type Table} from '../records';
 import {illegible} from './findings';
-import {plain, textOf, type Row, type Sheet} from './sheets';
+import {headingKey, looseKey} from './headings';
+import {textOf, type Row, type Sheet} from './sheets';
 import {TABLE_FORMS, type Column} from './tables';
 
 const MAX_TITLE_ROWS = 100;
@@ -20,31 +23,40 @@ export interface Header {
     likeness: number;
     /** Why it cannot be used. */
     fault?: string;
-}
-
-/** `Preço por litro` and `preco_litro` give the same. */
-export function headingKey(heading: string): string {
-    const words = plain(heading).split(/[^a-z0-9%]+/);
-    return words.filter(word => !/^(d[aeo]|por|ou)$/.test(word)).join('');
-}
-
-/** Also without a unit, as in `Valor (R$)`, and with the usual other ways to head a column. */
-function looseKey(heading: string): string {
-    return headingKey(heading.replace(/\([^(%]*\)|\[[^[%]*\]|R\$|[°º]C/g, ''))
-        .replace(/^(cpf|cnpj|cnpjcpf)$/, 'cpfcnpj')
-        .replace(/^data(emissao)$|^(chave)acesso$|^valor(bruto|liquido)$|^(mes)(?:ano|referencia)$/, '$1$2$3$4')
-        .replace(/^status$/, 'situacao');
+    /** On a list of producers that has a column of another table: what it lacks to be that one. */
+    doubt?: string;
 }
 
 const KEYS = new Map(TABLES.flatMap(table => TABLE_FORMS[table].columns.map(({name}) => [name, headingKey(name)])));
 
+const OUR_KEYS = new Set(KEYS.values());
+
 export const COLUMN_NAMES = [...KEYS.keys()];
 
-function headersFor({line, cells}: Row, mapping: Mapping): (Header & {complete: boolean})[] {
-    const headings = cells.map(textOf).map((heading, position) => {
-        const key = headingKey(heading);
-        return {heading, position, exact: mapping.get(key) ?? key, loose: mapping.get(key) ?? looseKey(heading)};
+const keysOf = memoize((heading: string) => ({exact: headingKey(heading), loose: looseKey(heading)}));
+
+/** The cells of the row that name one of our columns. */
+function headingsIn(
+    {cells}: Row,
+    mapping: Mapping,
+): {heading: string; position: number; exact: string; loose: string}[] {
+    return cells.flatMap((cell, position) => {
+        const heading = textOf(cell);
+        const keys = keysOf(heading);
+        const mapped = mapping.get(keys.exact);
+        const {exact, loose} = mapped === undefined ? keys : {exact: mapped, loose: mapped};
+        return OUR_KEYS.has(exact) || OUR_KEYS.has(loose) ? {heading, position, exact, loose} : [];
     });
+}
+
+/** A quick test, for rows that are nearly always something else. */
+export function mayBeHeader(row: Row, mapping: Mapping): boolean {
+    return headingsIn(row, mapping).length > 1;
+}
+
+function headersFor(row: Row, mapping: Mapping): (Header & {complete: boolean})[] {
+    const {line, cells} = row;
+    const headings = headingsIn(row, mapping);
     return TABLES.map(table => {
         const {title, columns: wanted} = TABLE_FORMS[table];
         const columns = wanted.flatMap(column => {
@@ -75,7 +87,13 @@ export function asHeader(row: Row, mapping: Mapping): Header {
         const titles = [first, second].map(header => TABLE_FORMS[header.table].title).join(' e de ');
         return {...first, fault: `há colunas de ${titles}; deixe só as de uma tabela`};
     }
-    return first ?? nearest;
+    const rival = headers.find(header => !header.complete && header.likeness > 1);
+    return first?.table === 'producers' ? {...first, doubt: rival?.fault} : (first ?? nearest);
+}
+
+/** Whether the row has a taxpayer number where that header would have it. */
+function standsUnder({cells}: Row, {columns: [first]}: Header): boolean {
+    return first?.form === 'taxId' && isValidTaxId(textOf(cells[first.position]));
 }
 
 /** The first usable header below any titles, else the nearest miss. Nothing for an empty sheet. */
@@ -84,6 +102,10 @@ export function findHeader(sheet: Sheet, mapping: Mapping): Header | undefined {
     let tried = 0;
     try {
         for (const row of sheet.rows()) {
+            // Records have begun, and must not pass for the titles of a table further down.
+            if (nearest && isNearMiss(nearest) && standsUnder(row, nearest)) {
+                break;
+            }
             if (row.cells.some(textOf)) {
                 const header = asHeader(row, mapping);
                 nearest = nearest && header.fault && nearest.likeness >= header.likeness ? nearest : header;

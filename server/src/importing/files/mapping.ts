@@ -3,7 +3,8 @@ import {MB} from '../limits';
 import {decodeText} from './csv';
 import {readUpTo} from './documents';
 import {Illegible} from './findings';
-import {COLUMN_NAMES, headingKey, type Mapping} from './headers';
+import {COLUMN_NAMES, type Mapping} from './headers';
+import {headingKey} from './headings';
 
 const mappingSchema = z.record(z.string(), z.string().nullable());
 

@@ -6,16 +6,26 @@ const FORMS: Record<DecimalMark, RegExp> = {
     ',': /^(\d*|[1-9]\d{0,2}(?:[. '’]\d{3})+)(?:,(\d*))?$/,
     '.': /^(\d*|[1-9]\d{0,2}(?:[, '’]\d{3})+)(?:\.(\d*))?$/,
 };
-const UNITS = /R\$|BRL|(\/ ?)?(l|lts?|litros?)\.?$|[°º] ?C?$|C$/gi;
+const MONEY = /R?\$|BRL|reais$/i;
+const UNITS: Record<string, RegExp> = {
+    liters: /(l|lts?|litros?)\.?$/i,
+    tempC: /[°º] ?C?$|[C℃]$/i,
+    pricePerLiter: /R?\$|BRL|\/ ?(l|lt|litro)$/gi,
+    qty: /^$/,
+};
+
+/** Only the field's own unit goes: any other tells of a shifted cell, or of a credit marked `C`. */
+export function withoutUnit(text: string, field: string): string {
+    // Accounting formats write zero as a dash.
+    return text
+        .replace(/^R\$ ?-$/, 'R$ 0')
+        .replace(UNITS[field] ?? MONEY, '')
+        .trim();
+}
 
 /** What the text is worth with each decimal mark that it allows. */
 function readingsOf(text: string): Partial<Record<DecimalMark, number>> {
-    // Accounting formats write zero as a dash.
-    const signed = text
-        .replace(/^R\$ ?-$/, '0')
-        .replace(UNITS, '')
-        .replace(/[−–]/, '-')
-        .trim();
+    const signed = text.replace(/[−–]/, '-');
     const negative = /^-(.*)$|^(.*)-$|^\((.*)\)$/.exec(signed);
     const digits = (negative ? negative.slice(1).join('') : signed.replace(/^\+/, '')).trim();
     const valueWith = (mark: DecimalMark): number | undefined => {
@@ -34,8 +44,23 @@ export function markShownBy(text: string): DecimalMark | undefined {
     return possible.length === 1 ? possible[0] : undefined;
 }
 
+function refuseScientific(text: string): void {
+    if (/^\d([.,]\d+)?e\+\d+$/i.test(text)) {
+        throw new Illegible(
+            'está em notação científica, que perde dígitos; mude o formato da coluna e exporte de novo',
+        );
+    }
+}
+
+/** A code that a spreadsheet took for a number: `8.801,00` is `8801`, and `1,1E+10` is lost. */
+export function readCode(text: string): string {
+    refuseScientific(text);
+    return /^(\d+|\d{1,3}([., ])\d{3}(?:\2\d{3})*)(?:(?!\2\d)[.,]00?)?$/.exec(text)?.[1]!.replace(/\D/g, '') ?? text;
+}
+
 /** `settle` is asked only about a number that could be read two ways. */
 export function readNumber(text: string, settle: () => DecimalMark | undefined): number {
+    refuseScientific(text);
     const readings = readingsOf(text);
     const mark = readings[','] === readings['.'] ? ',' : (markShownBy(text) ?? settle());
     if (!mark) {

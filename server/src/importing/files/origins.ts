@@ -1,6 +1,6 @@
 import type {ListName} from '../records';
 import type {Place, Problem} from '../report';
-import {problemIn, type FileProblem, type Origin, type Source} from './findings';
+import {problemIn, tableName, type FileProblem, type Origin, type Source} from './findings';
 
 /** Remembers the file and line of each record of an import. */
 export class Origins {
@@ -23,12 +23,11 @@ export class Origins {
         let text = problem.message;
         if (problem.other) {
             const other = this.of(problem.other);
-            const {file, sheet} = other.source;
-            const elsewhere = sheet ? `${file}, aba "${sheet}"` : file;
-            const together = file === source.file && sheet === source.sheet;
-            text += together
-                ? ` (linhas ${other.line} e ${line})`
-                : ` (linha ${line}, e linha ${other.line} de ${elsewhere})`;
+            const elsewhere = tableName(other.source);
+            text +=
+                elsewhere === tableName(source)
+                    ? ` (linhas ${other.line} e ${line})`
+                    : ` (linha ${line}, e linha ${other.line} de ${elsewhere})`;
         }
         return problemIn({source, line: problem.line ?? line}, text, problem.field);
     }

@@ -6,7 +6,7 @@ import {Assembly} from './assembly';
 import {csvReadings} from './csv';
 import {discover, type FoundFile} from './discover';
 import {readUpTo} from './documents';
-import {Illegible, illegible, problemIn, type Finding} from './findings';
+import {Illegible, problemIn, unreadable, type Finding} from './findings';
 import {findHeader, isNearMiss, type Mapping} from './headers';
 import {readTables, type FoundTable, type Reading} from './readTables';
 import type {Sheet} from './sheets';
@@ -69,7 +69,7 @@ async function readFile({file, named, fault}: FoundFile, reading: Reading): Prom
     }
     const all = await tablesIn(file, reading.mapping);
     if (all.length === 0 && meantAsTable) {
-        throw new Illegible('o arquivo está vazio');
+        return [[{type: 'problem', problem: {file, line: 1, message: 'o arquivo está vazio'}}]];
     }
     const tables = all.filter(table => !table.header.fault);
     // Notes beside the tables, in a sheet or a text of their own, stop nothing.
@@ -78,7 +78,7 @@ async function readFile({file, named, fault}: FoundFile, reading: Reading): Prom
         .map(({sheet, header}): Finding => {
             const problem = problemIn({source: {file, sheet: sheet.name}, line: header.line}, header.fault!);
             const matters = isNearMiss(header) || (meantAsTable && tables.length === 0);
-            return matters ? {type: 'problem', problem} : skip(file, problem.message);
+            return matters ? {type: 'problem', problem, cutShort: isNearMiss(header)} : skip(file, problem.message);
         });
     return [misses, readTables(file, tables, reading)];
 }
@@ -90,6 +90,9 @@ export async function readFiles(
     take: (finding: Finding) => Promise<void> | void,
 ): Promise<void> {
     const found = discover(paths);
+    if (found.length === 0) {
+        throw new Error(`Não há nenhum arquivo em ${paths.join(', ')}.`);
+    }
     const isDocument = ({file, fault}: FoundFile): boolean => !fault && /\.pdf$/i.test(file);
     const unusedPdfs = new Map(found.filter(isDocument).map(({file}) => [realpathSync(file), file]));
     const files = found.filter(file => !isDocument(file));
@@ -120,10 +123,9 @@ export async function readFiles(
     let done = 0;
     for (const each of files) {
         const advance = (fraction: number): void => onProgress?.((done + each.size * fraction) / total);
-        const parts = await readFile(each, {...shared, onProgress: advance}).catch((error): Finding[][] => {
-            const {line, message} = illegible(error);
-            return [[{type: 'problem', problem: problemIn({source: {file: each.file}, line}, message)}]];
-        });
+        const parts = await readFile(each, {...shared, onProgress: advance}).catch(error => [
+            [unreadable({file: each.file}, error)],
+        ]);
         for (const part of parts) {
             await handOver(part);
         }

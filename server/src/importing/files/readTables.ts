@@ -1,14 +1,13 @@
+import {isDeepStrictEqual} from 'node:util';
 import {memoize} from '../memoize';
 import type {Assembly} from './assembly';
 import {marksShownIn, UNDECIDED, type CellContext} from './cells';
-import {Illegible, illegible, problemIn, type Finding} from './findings';
+import {Illegible, unreadable, type Finding} from './findings';
 import {isBlank, isFooter, isTotal, wordingOf} from './furniture';
-import {asHeader, type Header, type Mapping} from './headers';
+import {asHeader, isNearMiss, mayBeHeader, type Header, type Mapping} from './headers';
 import type {DecimalMark} from './numbers';
 import {rowReader, type RowReader} from './rows';
-import type {Row, Sheet} from './sheets';
-
-const LISTED_LINES = 10;
+import {textOf, type Row, type Sheet} from './sheets';
 
 /** What the tables of one import share. */
 export interface Reading {
@@ -30,11 +29,13 @@ function only(marks: Iterable<DecimalMark> = []): DecimalMark | undefined {
 }
 
 function* readTable(context: CellContext, sheet: Sheet, reading: Reading): Generator<Finding> {
-    const {file, header: top} = context;
+    const {header: top} = context;
     const titles = new Set<string>();
+    const listed = new Set<unknown>();
     const passedOver: number[] = [];
     const laterReaders = new Map<Header, RowReader>();
     let reader = rowReader(sheet, context);
+    let unread: string[] = [];
     let fullRows = 0;
     let shortRows = 0;
 
@@ -43,7 +44,11 @@ function* readTable(context: CellContext, sheet: Sheet, reading: Reading): Gener
         if (result === UNDECIDED) {
             reading.postponed.push(members => {
                 laterReaders.set(header, laterReaders.get(header) ?? rowReader(sheet, {...context, header, members}));
-                return findingsOf(row, laterReaders.get(header)!);
+                try {
+                    return findingsOf(row, laterReaders.get(header)!);
+                } catch (error) {
+                    return [unreadable(source, error)];
+                }
             });
             return [];
         }
@@ -53,6 +58,10 @@ function* readTable(context: CellContext, sheet: Sheet, reading: Reading): Gener
         if (header.table === 'discounts' && isTotal(result.label as string)) {
             passedOver.push(row.line);
             return [];
+        }
+        // Row after row of one producer is another table, some of whose columns go by other names.
+        if (header.doubt && listed.size === listed.add(result.taxId).size) {
+            throw new Illegible(header.doubt, header.line);
         }
         if (row.cells.length >= header.width) {
             fullRows++;
@@ -69,32 +78,36 @@ function* readTable(context: CellContext, sheet: Sheet, reading: Reading): Gener
             if (isBlank(row) || titles.has(wordingOf(row))) {
                 return false;
             }
-            const next = asHeader(row, reading.mapping);
-            if (!next.fault) {
-                reader = rowReader(sheet, {...context, header: next});
+            const next = mayBeHeader(row, reading.mapping) ? asHeader(row, reading.mapping) : undefined;
+            if (next && !next.fault) {
+                const repeated = isDeepStrictEqual({...next, line: header.line}, header);
+                reader = repeated ? reader : rowReader(sheet, {...context, header: next});
                 return false;
             }
+            if (next && isNearMiss(next)) {
+                throw new Illegible(next.fault!, row.line);
+            }
         }
-        return !(isFooter(row, header) && passedOver.push(row.line));
+        return !(isFooter(row, header, taxId) && passedOver.push(row.line));
     }
 
     try {
         for (const row of sheet.rows(reading.onProgress)) {
             if (row.line > top.line) {
                 yield* findingsOf(row, reader);
-            } else if (row.line < top.line) {
+            } else if (row.line === top.line) {
+                const isRead = (position: number): boolean => top.columns.some(column => column.position === position);
+                unread = row.cells.map(textOf).filter((heading, position) => heading && !isRead(position));
+            } else if (Array.isArray(reader.read(row))) {
                 titles.add(wordingOf(row));
+            } else {
+                throw new Illegible(`há um registro acima do cabeçalho, que está na linha ${top.line}`, row.line);
             }
         }
     } catch (error) {
-        const {line, message} = illegible(error);
-        yield {type: 'problem', cutShort: true, problem: problemIn({source: reader.source, line}, message)};
+        yield unreadable(reader.source, error);
     }
-    if (passedOver.length > 0) {
-        const lines = passedOver.slice(0, LISTED_LINES).join(', ') + (passedOver.length > LISTED_LINES ? '...' : '.');
-        const where = sheet.name ? ` na aba "${sheet.name}"` : '';
-        yield {type: 'skipped', skipped: {file, reason: `Linhas de total ou de rodapé${where}: ${lines}`}};
-    }
+    yield {type: 'table', source: reader.source, unread, passedOver};
 }
 
 /** The tables of one file. A doubtful number is read like the others of its column, else like those of the file. */

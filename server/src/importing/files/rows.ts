@@ -34,7 +34,12 @@ export function rowReader(sheet: Sheet, context: CellContext): RowReader {
 
     function problemsOf(row: Row, fields: Fields, faults: [text: string, field?: string][]): FoundProblem[] {
         const taxId = typeof fields.taxId === 'string' ? fields.taxId : undefined;
-        return faults.map(fault => ({type: 'problem', taxId, problem: problemIn({source, line: row.line}, ...fault)}));
+        return faults.map((fault, index) => ({
+            type: 'problem',
+            taxId,
+            lostFrom: index === 0 ? header.table : undefined,
+            problem: problemIn({source, line: row.line}, ...fault),
+        }));
     }
 
     function read(row: Row): ReturnType<RowReader['read']> {

@@ -11,8 +11,8 @@ import {
 } from '../records';
 import {readDate, readMonth, readTime} from './dates';
 import {Illegible} from './findings';
+import {readCode} from './numbers';
 import {plain} from './sheets';
-import {readCode} from './taxIds';
 
 export interface Column {
     name: string;
@@ -41,7 +41,8 @@ function oneOf(...choices: [value: unknown, spellings: string][]): (text: string
     );
     const usual = choices.map(([, spellings]) => spellings.split(' ')[0]).join(' ou ');
     return text => {
-        const value = values.get(plain(readCode(text)).replace(/[ .]/g, ''));
+        // Where a system writes its own code before the word, as in `2 - Manhã`, the word counts.
+        const value = values.get(plain(readCode(text)).replace(/^(\d+|[a-z]) ?- ?(?=[a-z]{3})|[ .]/g, ''));
         if (value === undefined) {
             throw new Illegible(`não é um valor conhecido; use ${usual}`);
         }
@@ -49,7 +50,7 @@ function oneOf(...choices: [value: unknown, spellings: string][]): (text: string
     };
 }
 
-const YES = 'sim s 1 x v verdadeiro true t yes y';
+const YES = 'sim s 1 -1 x v verdadeiro true t yes y';
 const NO = 'não n 0 falso false no';
 const readFlag = oneOf([true, YES], [false, `${NO} f`]);
 // No `F` here: it stands for both "falso" and "fechado".

@@ -1,15 +1,6 @@
 import {CNPJ_LENGTH, CPF_LENGTH, formatTaxId, isValidTaxId, normalizeTaxId} from '../../../../domain/taxId';
 import {Illegible} from './findings';
-
-/** A code that a spreadsheet took for a number: `8801,00` is `8801`, and `1,1E+10` is lost. */
-export function readCode(text: string): string {
-    if (/^\d([.,]\d+)?e\+\d+$/i.test(text)) {
-        throw new Illegible(
-            'perdeu dígitos na planilha (notação científica); formate a coluna como texto e exporte de novo',
-        );
-    }
-    return text.replace(/^(\d+)[.,]00?$/, '$1');
-}
+import {readCode} from './numbers';
 
 /** The numbers that the text could be, given that a spreadsheet eats leading zeros. A CPF comes first. */
 export function taxIdsFitting(text: string): string[] {

@@ -3,10 +3,10 @@ import type {Month} from '../../../../domain/entities';
 import {ServerRefusal, type CoopClient} from '../../cli/coopClient';
 import type {ImportRequest} from '../../routes/coop/imports';
 import {LIMITS, MB} from '../limits';
-import type {ListName, Records} from '../records';
-import {addProblem, type Report} from '../report';
+import type {ListName, Records, Table} from '../records';
+import {addProblem, tally, type Report} from '../report';
 import {readUpTo} from './documents';
-import type {FileProblem, Finding, FoundRecord, Origin, SkippedFile} from './findings';
+import {addRemark, noRemarks, type Finding, type FoundRecord, type Origin, type Remarks} from './findings';
 import {Origins} from './origins';
 import {readFiles, type ReadOptions} from './readFiles';
 
@@ -21,12 +21,9 @@ export interface UploadOptions extends ReadOptions {
     replaceMonth?: Month;
 }
 
-export interface Outcome {
+export interface Outcome extends Remarks {
     /** Absent when the import was refused. */
     counts?: Pick<Report, 'dryRun' | 'total' | 'tables'>;
-    skipped: SkippedFile[];
-    problems: FileProblem[];
-    problemCount: number;
 }
 
 /** Sends records in batches while the files are still being read. */
@@ -87,9 +84,10 @@ function refusedWith(error: unknown): Pick<Report, 'problems' | 'problemCount'> 
 
 export async function uploadFiles(client: CoopClient, paths: string[], options: UploadOptions): Promise<Outcome> {
     const {dryRun, skipInvalid, replaceMonth} = options;
-    const outcome: Outcome = {skipped: [], problems: [], problemCount: 0};
+    const outcome: Outcome = noRemarks();
     const sender = new Sender(client);
     const excluded = new Set<string>();
+    const lostRows = new Map<Table, number>();
     let refused = false;
 
     function take(finding: Finding): Promise<void> | void {
@@ -100,15 +98,17 @@ export async function uploadFiles(client: CoopClient, paths: string[], options: 
             const xml = finding.bytes.toString('base64');
             return sender.add('nfe', xml, {source: {file: finding.file}, line: 1}, 1, xml.length);
         }
-        if (finding.type === 'skipped') {
-            outcome.skipped.push(finding.skipped);
+        addRemark(outcome, finding);
+        if (finding.type !== 'problem') {
             return;
         }
-        addProblem(outcome, finding.problem);
         // Replacing a month would remove the record that a row of nobody's was meant to keep.
         refused ||= !skipInvalid || Boolean(finding.cutShort || (replaceMonth && !finding.taxId));
         if (finding.taxId) {
             excluded.add(finding.taxId);
+        }
+        if (finding.lostFrom) {
+            lostRows.set(finding.lostFrom, (lostRows.get(finding.lostFrom) ?? 0) + 1);
         }
     }
 
@@ -128,6 +128,7 @@ export async function uploadFiles(client: CoopClient, paths: string[], options: 
     answer.problems.forEach(problem => addProblem(outcome, sender.origins.locate(problem)));
     outcome.problemCount += answer.problemCount - answer.problems.length;
     if (!refused && 'tables' in answer) {
+        lostRows.forEach((count, table) => tally(answer as Report, table, 'skipped', count));
         const {total, tables, skipped} = answer as Report;
         skipped.forEach(entry =>
             outcome.skipped.push({file: sender.origins.of(entry).source.file, reason: entry.reason}),

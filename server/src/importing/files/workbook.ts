@@ -1,10 +1,19 @@
-import {unzipSync} from 'fflate';
+import {unzipSync, zipSync} from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
+import {formatNumber} from '../../../../domain/format';
 import {LIMITS, MB} from '../limits';
 import {Illegible} from './findings';
 import type {Cell, Sheet} from './sheets';
 
-function unzippedSize(bytes: Buffer): number {
+const PROGRESS_ROWS = 5000;
+const FILLED_CELL = / r="([A-Z]+)(\d+)"[^<>/]*>(?!<\/)/g;
+/** The library reads a formula's error as an empty cell, and knows only Excel's way to say that dates count from 1904. */
+const MENDS: [string, string][] = [
+    [' t="e"', ' t="str"'],
+    ['date1904="true"', 'date1904="1"'],
+];
+
+function partsOf(bytes: Buffer): Map<string, Uint8Array> {
     let total = 0;
     unzipSync(bytes, {
         filter({originalSize}) {
@@ -12,22 +21,56 @@ function unzippedSize(bytes: Buffer): number {
             return false;
         },
     });
-    return total;
+    if (total > LIMITS.workbookBytes) {
+        throw new Illegible(
+            `descompactada, a planilha passa do limite de ${LIMITS.workbookBytes / MB} MB; salve como CSV`,
+        );
+    }
+    return new Map(Object.entries(unzipSync(bytes, {filter: ({name}) => /\.(xml|rels)$/.test(name)})));
+}
+
+/** The library fills in every cell up to the last row and column in use, which one stray value can make billions. */
+function areaOf(xml: string): number {
+    let [rows, letters] = [0, ''];
+    for (const [, column = '', row] of xml.matchAll(FILLED_CELL)) {
+        rows = Math.max(rows, Number(row));
+        letters = (column.length - letters.length || Number(column > letters)) > 0 ? column : letters;
+    }
+    return rows * [...letters].reduce((columns, letter) => columns * 26 + parseInt(letter, 36) - 9, 0);
+}
+
+/** The workbook in a state that the library reads rightly and within bounds. */
+function vetted(bytes: Buffer): Uint8Array {
+    const parts = partsOf(bytes);
+    let cells = 0;
+    let mended = false;
+    for (const [name, content] of parts) {
+        const xml = Buffer.from(content.buffer, content.byteOffset, content.length).toString('latin1');
+        if ((cells += areaOf(xml)) > LIMITS.workbookCells) {
+            const limit = formatNumber(LIMITS.workbookCells);
+            throw new Illegible(
+                `a planilha passa do limite de ${limit} células; apague valores soltos longe da tabela`,
+            );
+        }
+        for (const [fault, cure] of MENDS.filter(([text]) => xml.includes(text))) {
+            parts.set(name, Buffer.from(xml.replaceAll(fault, cure), 'latin1'));
+            mended = true;
+        }
+    }
+    return mended ? zipSync(Object.fromEntries(parts), {level: 0}) : bytes;
 }
 
 export async function workbookSheets(bytes: Buffer): Promise<Sheet[]> {
     try {
-        if (unzippedSize(bytes) > LIMITS.workbookBytes) {
-            throw new Illegible(
-                `descompactada, a planilha passa do limite de ${LIMITS.workbookBytes / MB} MB; salve como CSV`,
-            );
-        }
-        const sheets = await readXlsxFile(new Uint8Array(bytes).buffer);
+        const sheets = await readXlsxFile(new Uint8Array(vetted(bytes)).buffer);
         return sheets.map(({sheet, data}) => ({
             name: sheet,
-            *rows() {
+            *rows(onProgress) {
                 for (const [index, cells] of data.entries()) {
                     yield {line: index + 1, cells: cells as Cell[]};
+                    if (index % PROGRESS_ROWS === PROGRESS_ROWS - 1) {
+                        onProgress?.(index / data.length);
+                    }
                 }
             },
         }));
