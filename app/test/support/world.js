@@ -24,6 +24,8 @@ beforeEach(async () => {
     link = await startLink(server.url);
     phone = createPhone(link, NOW);
     jest.spyOn(console, 'error');
+    // Sagas answer the real server in their own time, so updates outside act() are no mistake here.
+    global.IS_REACT_ACT_ENVIRONMENT = false;
 });
 
 afterEach(async () => {
@@ -45,6 +47,10 @@ export function load(taxId, records) {
     });
 }
 
+export function deliverToday({taxId}, liters) {
+    return load(taxId, {deliveries: [{date: '2027-01-01', shift: 'morning', liters}]});
+}
+
 /** Registers a producer, with these records and no password, and gives their number. */
 export async function register({taxId = generateCpf(), name = 'Maria Teste', fiscalModule, ...records} = {}) {
     await load(taxId, {producers: [{name, fiscalModule}], ...records});
@@ -64,6 +70,16 @@ export async function enterPassword(password = PASSWORD) {
 export async function enterNumberAndPassword(taxId, password = PASSWORD) {
     await type('Taxpayer number', taxId);
     await enterPassword(password);
+}
+
+export async function temporaryPassword(taxId) {
+    return (await cooperative.post('/password-resets', {taxIds: [taxId]})).body[0].password;
+}
+
+export async function choosePassword(password, repeated = password) {
+    await type('New password', password);
+    await type('Repeat the new password', repeated);
+    await tap('Save password');
 }
 
 export const seeHome = () => see('Production', 'Payment', 'Invoices');
