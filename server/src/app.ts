@@ -3,7 +3,7 @@ import {noSniff, strictTransportSecurity} from 'helmet';
 import type {Context} from './context';
 import {Refusal} from './errors';
 import {answerFailures} from './http/failures';
-import {jsonBody} from './http/input';
+import {jsonBody} from './http/jsonBody';
 import {requestLog} from './http/requestLog';
 import {accountRoutes} from './routes/account';
 import {assistantRoutes} from './routes/assistant';

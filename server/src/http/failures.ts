@@ -2,7 +2,7 @@ import type {ErrorRequestHandler} from 'express';
 import type {Logger} from 'pino';
 import {DatabaseUnreachable} from '../database/database';
 import {Refusal} from '../errors';
-import {MAX_JSON_DEPTH} from './input';
+import {MAX_JSON_DEPTH} from './jsonBody';
 import {reply} from './reply';
 
 type Failure = Error & {status?: number; type?: string; limit?: number};
