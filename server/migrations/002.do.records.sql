@@ -123,6 +123,11 @@ create unlogged table staged_batches (
     liters text not null,
     temperatures text not null
 );
+-- They last for seconds, and compressing them is most of the cost of storing them.
+alter table staged_batches
+    alter content set storage external, alter tax_ids set storage external, alter dates set storage external,
+    alter shifts set storage external, alter tanks set storage external, alter times set storage external,
+    alter liters set storage external, alter temperatures set storage external;
 
 create unlogged table staged_files (
     batch_id uuid not null references staged_batches on delete cascade,

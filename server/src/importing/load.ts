@@ -113,13 +113,14 @@ async function loadLedgers(run: Run, members: Account[]): Promise<void> {
 }
 
 async function loadDeliveries({sql, batchIds, loaded, report}: Run): Promise<void> {
-    const rows = rowCount(loaded.flatMap(({entries}) => entriesIn(entries, 'deliveries')));
-    if (rows > 0) {
-        const producerIds = new Map(loaded.map(account => [account.taxId, account.producerId]));
-        const {written, changed} = await mergeDeliveries(sql, batchIds, producerIds);
+    const staged = loaded.flatMap(({producerId, entries}) =>
+        entriesIn(entries, 'deliveries').map(entry => ({...entry, producerId})),
+    );
+    if (staged.length > 0) {
+        const {written, changed} = await mergeDeliveries(sql, batchIds, staged);
         tally(report, 'deliveries', 'added', written - changed);
         tally(report, 'deliveries', 'changed', changed);
-        tally(report, 'deliveries', 'unchanged', rows - written);
+        tally(report, 'deliveries', 'unchanged', rowCount(staged) - written);
     }
 }
 

@@ -5,6 +5,7 @@ import type {Sql} from '../database/database';
 import {Refusal} from '../errors';
 import {sha256} from '../hashing';
 import {deleteBatches, holdBatches, insertBatch, readBatchContent} from '../queries/importing/batches';
+import {columnsOf, type DeliveryColumns} from './columns';
 import type {Entry} from './entries';
 import {LIMITS, MB, refuseOversized} from './limits';
 import {readNfe} from './nfe/read';
@@ -57,8 +58,13 @@ function partsOf(entry: Entry): number {
 }
 
 /** Sets records aside, in the database so that any server process can import them. Gives the batch's id. */
-export async function stageBatch(context: Context, cooperativeId: string, records: Records): Promise<string> {
-    const {deliveries = [], nfe = []} = records;
+export async function stageBatch(
+    context: Context,
+    cooperativeId: string,
+    records: Records & {deliveryColumns?: DeliveryColumns},
+): Promise<string> {
+    const {nfe = []} = records;
+    const deliveries = columnsOf(records.deliveries, records.deliveryColumns);
     const staged = nothingStaged();
     const lengths: Lengths = {nfe: nfe.length};
     const files: Buffer[] = [];

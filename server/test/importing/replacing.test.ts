@@ -1,4 +1,5 @@
 import {beforeEach, describe, expect, test} from 'vitest';
+import {columnsOf} from '../../src/importing/columns';
 import {rememberErased} from '../../src/queries/erasedNumbers';
 import {load} from '../support/imports';
 import {cooperativePerTest} from './cooperative';
@@ -261,6 +262,28 @@ describe('the API', () => {
     ])('names the malformed field in %j', async (change, field) => {
         const answer = await world.cooperative.post('/imports', {deliveries: [delivery, {...delivery, ...change}]});
         expect(answer).toMatchObject({status: 400, body: {message: saying(`deliveries.1.${field}`)}});
+    });
+
+    test('takes deliveries in columns under the same rules', async () => {
+        const columns = columnsOf([
+            {...delivery, tank: '01'},
+            {...delivery, tank: '2', tempC: 4},
+        ]);
+        const post = async change =>
+            (
+                await world.cooperative.post('/imports', {
+                    deliveries: [delivery],
+                    deliveryColumns: {...columns, ...change},
+                })
+            ).body;
+        expect((await post({liters: [58, -1]})).message).toBe('deliveryColumns.liters.1: não pode ser negativo');
+        expect((await post({liters: [58]})).message).toContain('mesmo tamanho');
+        expect((await post({})).total).toMatchObject({added: 3});
+        expect((await stored()).deliveries).toMatchObject([
+            {tank: ''},
+            {tank: '1', tempC: null},
+            {tank: '2', tempC: 4},
+        ]);
     });
 
     test('keeps text as text', async () => {

@@ -94,7 +94,9 @@ function* readTable(context: CellContext, sheet: Sheet, reading: Reading): Gener
     try {
         for (const row of sheet.rows(reading.onProgress)) {
             if (row.line > top.line) {
-                yield* findingsOf(row, reader);
+                for (const finding of findingsOf(row, reader)) {
+                    yield finding;
+                }
             } else if (row.line === top.line) {
                 const isRead = (position: number): boolean => top.columns.some(column => column.position === position);
                 unread = row.cells.map(textOf).filter((heading, position) => heading && !isRead(position));

@@ -2,6 +2,7 @@ import {setImmediate} from 'node:timers/promises';
 import type {Month} from '../../../../domain/entities';
 import {ServerRefusal, type CoopClient} from '../../cli/coopClient';
 import type {ImportRequest} from '../../routes/coop/imports';
+import {columnsOf} from '../columns';
 import {LIMITS, MB} from '../limits';
 import type {ListName, Records, Table} from '../records';
 import {addProblem, tally, type Report} from '../report';
@@ -46,7 +47,7 @@ class Sender {
     }
 
     async commit(options: Omit<ImportRequest, ListName>): Promise<Report> {
-        const request: ImportRequest = {...(this.batch as Records), ...options, batchIds: await Promise.all(this.sent)};
+        const request: ImportRequest = {...this.body(), ...options, batchIds: await Promise.all(this.sent)};
         return this.client('POST', '/imports', request);
     }
 
@@ -54,8 +55,13 @@ class Sender {
         await Promise.allSettled(this.sent.map(async id => this.client('DELETE', `/import-batches/${await id}`)));
     }
 
+    private body(): ImportRequest {
+        const {deliveries, ...lists} = this.batch as Records;
+        return {...lists, deliveryColumns: columnsOf(deliveries)};
+    }
+
     private async flush(): Promise<void> {
-        const sending = this.client<{id: string}>('POST', '/import-batches', this.batch).then(({id}) => id);
+        const sending = this.client<{id: string}>('POST', '/import-batches', this.body()).then(({id}) => id);
         // Its failure is met when its turn to be awaited comes.
         sending.catch(() => {});
         this.sent.push(sending);

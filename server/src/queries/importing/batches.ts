@@ -1,18 +1,15 @@
-import type {Pickup} from '../../../../domain/entities';
 import type {Sql} from '../../database/database';
 
-type StagedDelivery = Partial<Pickup> & {taxId: string};
+const DELIVERY_FIELDS = ['taxId', 'date', 'shift', 'tank', 'time', 'liters', 'tempC'] as const;
 
 export interface Batch {
     at: Date;
     /** Everything but deliveries and documents, as JSON. */
     content: string;
     otherRecords: number;
-    deliveries: StagedDelivery[];
+    deliveries: Record<(typeof DELIVERY_FIELDS)[number], unknown[]>;
     files: Buffer[];
 }
-
-const DELIVERY_FIELDS = ['taxId', 'date', 'shift', 'tank', 'time', 'liters', 'tempC'] as const;
 
 /** Gives the batch's id, and the size in bytes of all that the cooperative now has waiting. */
 export async function insertBatch(
@@ -21,7 +18,7 @@ export async function insertBatch(
     batch: Batch,
 ): Promise<{id: string; waiting: number}> {
     // A line of text per value: several times quicker, on both sides, than an array parameter or JSON.
-    const columns = DELIVERY_FIELDS.map(field => batch.deliveries.map(delivery => delivery[field]).join('\n'));
+    const columns = DELIVERY_FIELDS.map(field => batch.deliveries[field].join('\n'));
     const files = Buffer.concat(batch.files);
     const size = [batch.content, files, ...columns].reduce((total, part) => total + part.length, 0);
     const [row] = await sql.query<{id: string; waiting: number}>(
@@ -29,7 +26,7 @@ export async function insertBatch(
                                      tax_ids, dates, shifts, tanks, times, liters, temperatures)
          values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13)
          returning id, size + (select coalesce(sum(size), 0) from staged_batches where cooperative_id = $1) as waiting`,
-        [cooperativeId, batch.at, size, batch.otherRecords, batch.deliveries.length, batch.content, ...columns],
+        [cooperativeId, batch.at, size, batch.otherRecords, batch.deliveries.taxId.length, batch.content, ...columns],
     );
     if (batch.files.length > 0) {
         await sql.query(

@@ -1,28 +1,28 @@
-import type {Month} from '../../../../domain/entities';
+import type {IsoDate, Month} from '../../../../domain/entities';
 import type {Sql} from '../../database/database';
 import {withHashJoins} from './transaction';
 
+function linesOf(column: string): string {
+    return `unnest(string_to_array(${column}, E'\\n'))`;
+}
+
 /** The deliveries in batches $1, as text, numbered from 0 in the order given. */
 const STAGED = `
-    select (start + n - 1)::int as index, tax_id collate "C", date collate "C", shift collate "C",
-           coalesce(tank, '') collate "C" as tank, coalesce(time, '') collate "C" as time, r.liters, temp_c
-    from (select *, sum(delivery_count) over (order by array_position($1, id)) - delivery_count as start
-          from staged_batches where id = any ($1::uuid[])) b,
-         unnest(string_to_array(tax_ids, E'\\n'), string_to_array(dates, E'\\n'), string_to_array(shifts, E'\\n'),
-                string_to_array(tanks, E'\\n'), string_to_array(times, E'\\n'), string_to_array(b.liters, E'\\n'),
-                string_to_array(temperatures, E'\\n', ''))
-             with ordinality as r (tax_id, date, shift, tank, time, liters, temp_c, n)`;
-
-/** Those of the producers whose numbers are $2 and whose ids are $3. */
-const INCOMING = `
-    select index, producer_id, date::date, shift, tank, time, liters::numeric, temp_c::numeric
-    from (${STAGED}) staged join unnest($2::text[], $3::uuid[]) as member (tax_id, producer_id) using (tax_id)`;
+    select index, tax_id collate "C", date collate "C", shift collate "C", coalesce(tank, '') collate "C" as tank,
+           coalesce(time, '') collate "C" as time, liters, nullif(temp_c, '') as temp_c
+    from (select generate_series(stop - delivery_count, stop - 1) as index, ${linesOf('tax_ids')} as tax_id,
+                 ${linesOf('dates')} as date, ${linesOf('shifts')} as shift, ${linesOf('tanks')} as tank,
+                 ${linesOf('times')} as time, ${linesOf('liters')} as liters, ${linesOf('temperatures')} as temp_c
+          from (select *, (sum(delivery_count) over (order by array_position($1, id)))::int as stop
+                from staged_batches where id = any ($1::uuid[])) batches) lines`;
 
 export interface StagedDeliveries {
     taxId: string;
     /** Of the first row. */
     index: number;
     rows: number;
+    firstDate: IsoDate;
+    lastDate: IsoDate;
     /** Rows that share a key and are not told apart by their time: the later index, then the earlier. */
     clashes: [number, number][];
     /** Whether any is in the month being replaced. */
@@ -32,6 +32,7 @@ export interface StagedDeliveries {
 export function summariseStagedDeliveries(sql: Sql, batchIds: string[], month?: Month): Promise<StagedDeliveries[]> {
     return sql.query(
         `select tax_id as "taxId", min(index) as index, count(*) as rows,
+                min(date) as "firstDate", max(date) as "lastDate",
                 coalesce(bool_or(starts_with(date, $2)), false) as "touchesMonth",
                 coalesce(to_json((array_agg(array[greatest(index, previous), least(index, previous)])
                                   filter (where previous_time in ('', time)))[1:100]), '[]') as clashes
@@ -43,21 +44,26 @@ export function summariseStagedDeliveries(sql: Sql, batchIds: string[], month?: 
 }
 
 /**
- * Stores the batches' deliveries of these producers (ids by taxpayer number). A row replaces those of its date,
- * shift and tank, except that two rows with different times are two pickups.
+ * Stores the batches' deliveries of these producers. A row replaces those of its date, shift and tank,
+ * except that two rows with different times are two pickups.
  */
 export async function mergeDeliveries(
     sql: Sql,
     batchIds: string[],
-    producerIds: Map<string, string>,
+    producers: (StagedDeliveries & {producerId: string})[],
 ): Promise<{written: number; changed: number}> {
+    const fields = ['taxId', 'producerId', 'firstDate', 'lastDate'] as const;
     const [row] = await withHashJoins(sql, () =>
         sql.query<{written: number; changed: number}>(
-            `with incoming as materialized (${INCOMING}),
+            `with member (tax_id, producer_id, first, last) as (
+                 select * from unnest($2::text[], $3::uuid[], $4::date[], $5::date[])),
+             incoming as (
+                 select index, producer_id, date::date, shift, tank, time, liters::numeric, temp_c::numeric
+                 from (${STAGED}) staged join member using (tax_id) offset 0),
              stored as materialized (
-                 select d.* from (select producer_id, min(date), max(date) from incoming group by 1) span,
+                 select d.* from member,
                      lateral (select ctid as address, producer_id, date, shift, tank, time, liters, temp_c from deliveries
-                              where producer_id = span.producer_id and date between min and max offset 0) d),
+                              where producer_id = member.producer_id and date between first and last offset 0) d),
              fresh as materialized (
                  select * from incoming i where not exists (
                      select from stored s
@@ -74,7 +80,7 @@ export async function mergeDeliveries(
                  select producer_id, date, shift, tank, time, liters, temp_c from fresh
                  where (select count(*) from deleted) >= 0 order by producer_id, date)
              select (select count(*) from fresh) as written, (select count(distinct index) from replaced) as changed`,
-            [batchIds, [...producerIds.keys()], [...producerIds.values()]],
+            [batchIds, ...fields.map(field => producers.map(producer => producer[field]))],
         ),
     );
     return row!;

@@ -2,6 +2,7 @@ import {z} from 'zod';
 import {formatNumber} from '../../../../domain/format';
 import {found, Refusal} from '../../errors';
 import {monthSchema, taxIdSchema} from '../../http/input';
+import {deliveryColumnsSchema} from '../../importing/columns';
 import {LIMITS, MB} from '../../importing/limits';
 import {loadBatches} from '../../importing/load';
 import {recordsSchema, TABLES} from '../../importing/records';
@@ -16,11 +17,11 @@ import {operation, write, type Operation} from './operation';
 
 const REQUEST_LIMITS = `A request holds up to ${LIMITS.requestRecords} list items and ${LIMITS.requestBytes / MB} MB.`;
 
-function countItems(value: unknown): number {
+function countItems(value: unknown, except?: unknown): number {
     let count = Array.isArray(value) ? value.length : 0;
     if (value !== null && typeof value === 'object' && count <= LIMITS.requestRecords) {
         for (const part of Object.values(value)) {
-            count += countItems(part);
+            count += part === except ? 0 : countItems(part);
         }
     }
     return count;
@@ -29,7 +30,8 @@ function countItems(value: unknown): number {
 /** Counts before it validates, so that a request with too many records is refused at once. */
 function bounded<Schema extends z.ZodType>(schema: Schema): z.ZodType<z.output<Schema>> {
     return z.preprocess(body => {
-        if (countItems(body) > LIMITS.requestRecords) {
+        const columns = (body as ImportRequest | undefined)?.deliveryColumns;
+        if (countItems(body, columns) + countItems(columns?.taxId) > LIMITS.requestRecords) {
             const message = `O pedido passa do limite de ${formatNumber(LIMITS.requestRecords)} registros. Envie em lotes.`;
             throw new Refusal('too_large', {message});
         }
@@ -37,7 +39,9 @@ function bounded<Schema extends z.ZodType>(schema: Schema): z.ZodType<z.output<S
     }, schema);
 }
 
-const importSchema = recordsSchema.extend({
+const batchSchema = recordsSchema.extend({deliveryColumns: deliveryColumnsSchema.optional()});
+
+const importSchema = batchSchema.extend({
     batchIds: z.array(z.guid()).max(LIMITS.batches).default([]).describe('Used up by this call, whatever its outcome.'),
     dryRun: z.boolean().default(false).describe('Report what would change, and change nothing.'),
     skipInvalid: z.boolean().default(false).describe('Load the producers whose records have no problem.'),
@@ -86,7 +90,7 @@ export const importOperations: Operation[] = [
         description:
             `Nothing is loaded until POST /coop/imports names the batch in \`batchIds\`, within ${LIMITS.batchHours} ` +
             `hours. ${REQUEST_LIMITS}`,
-        body: bounded(recordsSchema),
+        body: bounded(batchSchema),
         bodyLimit: LIMITS.requestBytes,
         answer: z.object({id: z.guid()}),
         handle: async (caller, {body}) => ({id: await stageBatch(caller, caller.cooperative.id, body)}),
