@@ -1,0 +1,106 @@
+import type {IsoDate} from '../../../../domain/entities';
+import {overlap, type Period} from '../period';
+import type {Declined, Language, Request} from '../request';
+import {clausesOf, isFirstPerson, withoutAsides} from './clauses';
+import {readIntent, type Setting} from './intent';
+import type {Names} from './names';
+import {withDigits} from './numbers';
+import {readPeriods} from './periods';
+import {signsOf} from './signs';
+import {repair} from './spelling';
+import {languageOf, wordsOf} from './words';
+
+const MAX_PERIODS = 6;
+
+const DECLINING: [RegExp, Declined][] = [
+    [/\bPERSON\b/, 'otherPeople'],
+    [/\bELSEWHERE\b/, 'unread'],
+    [/\bIF\b/, 'hypothetical'],
+    [/\bNOTKEPT\b/, 'notKept'],
+    [/^(AND|TO|BACK| )*$/, 'smallTalk'],
+];
+
+const SUBJECT =
+    /\b(LITERS|DELIVER|PICKUP|TEMPERATURE|WARM|PRICE|PERLITER|GROSS|NET|PAYMENT|ESTIMATE|DISCOUNT|BONUS|BUY|SPEND|INVOICE|INCOME)\b/;
+const SHARED = /@\d+|\b(LAST|MORNING|AFTERNOON)\b/g;
+
+/** Marks the numbers that are not dates, before dates are looked for: an invoice's, and a limit. */
+function withAmounts(signs: string): string {
+    const plain = (digits: string): string => digits.replace(/[.,](?=\d{3}\b)/g, '').replace(',', '.');
+    return signs
+        .replace(
+            /(?<=INVOICE NUMBER )[\d.]+(?= |$)|(?<=INVOICE )(?!(19|20)\d\d\b|\d\d? (M\d|TO|UNTIL|DAY|MONTH|LASTS))[\d.]+(?= |$)/g,
+            digits => `N=${plain(digits)}`,
+        )
+        .replace(/(?<=(ABOVE|BELOW) )[\d.,]+(?= |$)/g, (digits, side: string) =>
+            Number(plain(digits)) >= 0 ? `${side}=${plain(digits)}` : digits,
+        );
+}
+
+/** "Liters and temperature yesterday" is two questions that share a period; "feed and salt" is one. */
+function questionsIn(signs: string): string[] {
+    const both = /\b(MORE|LESS)( DAY| MONTH)? AND (?:TO |WHICH )?(MORE|LESS)\b/;
+    if (both.test(signs)) {
+        return [signs.replace(both, '$1$2'), signs.replace(both, '$3$2')];
+    }
+    const questions: string[] = [];
+    for (const part of signs.split(/ (?=AND )/)) {
+        const last = questions.at(-1);
+        const staysInStore = /#|BUY|SPEND/.test(last ?? '') && /BUY|SPEND|PRICE/.test(part) && !/[#@]/.test(part);
+        if (last === undefined || (SUBJECT.test(last) && SUBJECT.test(part) && !staysInStore)) {
+            questions.push(part);
+        } else {
+            questions[questions.length - 1] = `${last} ${part}`;
+        }
+    }
+    const shared = questions.map(question => question.match(SHARED)).find(Boolean) ?? [];
+    return questions.map(question =>
+        /@|LAST|FUTURE|NEXT/.test(question) ? question : [question, ...shared].join(' '),
+    );
+}
+
+/** Periods that are neither listed nor compared, as in "the week of Christmas", are one period that was not read. */
+function standApart(periods: Period[], signs: string): boolean {
+    const areCompared = /\b(COMPARE|THAN|FELL|OR|MORE|LESS|ABOVE|BELOW)\b/.test(signs) && !overlap(periods);
+    return periods.length < 2 || areCompared || /@.* AND .*@/.test(signs);
+}
+
+function readSigns(signs: string, setting: Setting): Request[] | Declined {
+    const declined = DECLINING.find(([pattern]) => pattern.test(signs));
+    const dated = declined ? undefined : readPeriods(withAmounts(signs), setting.today);
+    if (!dated || dated.periods.length > MAX_PERIODS) {
+        return declined?.[1] ?? 'unread';
+    }
+    const requests: Request[] = [];
+    for (const question of questionsIn(dated.signs.replace(/(?<=@\d) MORE (?=@)/g, ' AND '))) {
+        const said = Array.from(question.matchAll(/@(\d+)/g), ([, index]) => dated.periods[Number(index)]!);
+        const periods = [...new Map(said.map(period => [period.first + period.last, period])).values()];
+        const rest = question.split(' ').filter(sign => !sign.startsWith('@'));
+        const request = standApart(periods, question) ? readIntent(rest, periods, setting) : 'unread';
+        if (typeof request === 'string') {
+            return request;
+        }
+        requests.push(request);
+    }
+    return requests;
+}
+
+export function readQuestion(
+    text: string,
+    today: IsoDate,
+    names: Names,
+): {language: Language; requests: Request[] | Declined} {
+    const language = languageOf(wordsOf(text));
+    const clauses = clausesOf(text, word => repair(word, language, names)).map(words => ({
+        words,
+        signs: signsOf(withDigits(words, language), language, names),
+    }));
+    const read = (kept: typeof clauses): Request[] | Declined => {
+        const words = kept.flatMap(clause => clause.words);
+        const signs = signsOf(withDigits(words, language), language, names);
+        return readSigns(signs, {today, names, firstPerson: isFirstPerson(words)});
+    };
+    const whole = read(clauses);
+    const trimmed = typeof whole === 'string' ? read(withoutAsides(clauses)) : whole;
+    return {language, requests: typeof trimmed === 'string' ? whole : trimmed};
+}
