@@ -1,6 +1,7 @@
+import {yearOf} from '../../../domain/calendar';
 import type {IncomeFigures, IncomeMonth} from '../../../domain/entities';
 import {formatDate, formatMoney} from '../../../domain/format';
-import {drawLetter, drawNote, drawResult, type Occasion} from './letter';
+import {dateOf, drawLetter, drawNote, drawResult, type Occasion} from './letter';
 import {type Column, drawTable} from './table';
 
 const COLUMNS: Column[] = [
@@ -36,9 +37,11 @@ function notesOn({months}: IncomeFigures): string[] {
 }
 
 export function drawIncome(occasion: Occasion, income: IncomeFigures): Promise<Buffer> {
+    const today = dateOf(occasion);
+    const extent = income.year < yearOf(today) ? '' : ` (parcial, até ${formatDate(today)})`;
     return drawLetter(occasion, {
         title: 'Informe de rendimentos',
-        subject: `Venda de leite no ano-calendário de ${income.year}`,
+        subject: `Venda de leite no ano-calendário de ${income.year}${extent}`,
         body(pdf) {
             const total = ['Total', '', '', ...[income.gross, income.deductions, income.total].map(formatMoney)];
             drawTable(pdf, {columns: COLUMNS, rows: income.months.map(rowOf), total, size: 9});

@@ -1,9 +1,9 @@
 import {wallTime} from '../../../domain/calendar';
-import type {Month} from '../../../domain/entities';
+import type {IsoDate, Month} from '../../../domain/entities';
 import {formatDate} from '../../../domain/format';
 import {formatTaxId, taxIdTypeOf} from '../../../domain/taxId';
 import type {Member} from '../queries/producers';
-import {clockIn} from '../time';
+import {clockIn, todayIn} from '../time';
 import {
     APP_NAME,
     COLORS,
@@ -23,6 +23,10 @@ import {drawTable} from './table';
 export interface Occasion {
     member: Pick<Member, 'name' | 'taxId' | 'cooperative'>;
     at: Date;
+}
+
+export function dateOf({member, at}: Occasion): IsoDate {
+    return todayIn(member.cooperative.timeZone, at);
 }
 
 const MONTH_NAME = new Intl.DateTimeFormat('pt-BR', {month: 'long', year: 'numeric', timeZone: 'UTC'});

@@ -1,9 +1,9 @@
-import type {Month, MonthRecords, PaymentStatement, StatementLine} from '../../../domain/entities';
+import type {IsoDate, Month, MonthRecords, PaymentStatement, StatementLine} from '../../../domain/entities';
 import {estimateMonth} from '../../../domain/estimate';
 import {formatDate, formatLiters, formatMoney, formatNumber} from '../../../domain/format';
 import {litersOf} from '../../../domain/production';
 import {differingLiters, linesTotal, splitLines} from '../../../domain/statement';
-import {drawFigures, drawLetter, drawNote, drawResult, drawWarning, monthName, type Occasion} from './letter';
+import {dateOf, drawFigures, drawLetter, drawNote, drawResult, drawWarning, monthName, type Occasion} from './letter';
 import type {Pdf} from './sheet';
 
 /** With every decimal, so that whoever checks the multiplication arrives at the gross. */
@@ -21,7 +21,7 @@ function drawLines(pdf: Pdf, lines: StatementLine[]): void {
     drawFigures(pdf, 'Descontos (-)', rows, ['Total de descontos', formatMoney(linesTotal(deductions))]);
 }
 
-function drawClosed(pdf: Pdf, statement: PaymentStatement, records: MonthRecords): void {
+function drawClosed(pdf: Pdf, statement: PaymentStatement, records: MonthRecords, today: IsoDate): void {
     const milk = [
         ['Litros', formatLiters(statement.liters)],
         ['Preço por litro', exactPrice(statement.pricePerLiter)],
@@ -30,7 +30,8 @@ function drawClosed(pdf: Pdf, statement: PaymentStatement, records: MonthRecords
     drawLines(pdf, statement.discounts);
     drawResult(pdf, 'Valor líquido', formatMoney(statement.net));
     if (statement.paymentDate) {
-        drawNote(pdf, `Data do pagamento: ${formatDate(statement.paymentDate)}.`);
+        const label = statement.paymentDate > today ? 'Data prevista do pagamento' : 'Data do pagamento';
+        drawNote(pdf, `${label}: ${formatDate(statement.paymentDate)}.`);
     }
     if (statement.net < 0) {
         drawNote(pdf, 'O valor líquido é negativo: neste mês os descontos foram maiores que o valor a receber.');
@@ -74,6 +75,7 @@ export function drawStatement(
         title: 'Demonstrativo de pagamento',
         subject: `Leite de ${monthName(month)} (${closed ? 'mês fechado' : 'provisório'})`,
         stamps: closed ? [] : ['PROVISÓRIO'],
-        body: pdf => (closed ? drawClosed(pdf, statement, records) : drawOpen(pdf, records, closedPrices)),
+        body: pdf =>
+            closed ? drawClosed(pdf, statement, records, dateOf(occasion)) : drawOpen(pdf, records, closedPrices),
     });
 }

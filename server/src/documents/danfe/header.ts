@@ -16,7 +16,7 @@ const QUIET_ZONE = 12;
 
 function drawBarcode(pdf: Pdf, accessKey: string): void {
     // The widths of bars and spaces in turn, in modules.
-    const [{sbs: widths}] = barcodes.raw({bcid: 'code128', text: accessKey}) as [{sbs: number[]}];
+    const {sbs: widths} = barcodes.raw({bcid: 'code128', text: accessKey})[0] as {sbs: number[]};
     pdf.save()
         .translate(KEY.x, MARGIN + 6)
         .scale(KEY.width / (sum(widths) + 2 * QUIET_ZONE), 34);
