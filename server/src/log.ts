@@ -13,5 +13,7 @@ export function createLog(stream: DestinationStream, level = 'info'): Logger {
 
 /** Standard output is kept for a command's result. Lines are written in batches, and flushed at exit. */
 export function standardError(): DestinationStream {
-    return destination({fd: 2, sync: true, minLength: 4096, periodicFlush: 250});
+    const stream = destination({fd: 2, sync: true, minLength: 4096, periodicFlush: 250});
+    process.once('exit', () => stream.flushSync());
+    return stream;
 }

@@ -16,7 +16,16 @@ export interface Database extends Sql {
     close(): Promise<void>;
 }
 
-export class DatabaseUnreachable extends Error {}
+export class DatabaseUnreachable extends Error {
+    constructor({message, code}: NodeJS.ErrnoException) {
+        super(`Sem conexão com o banco de dados: ${message || code}`);
+    }
+}
+
+/** The class of error codes with which PostgreSQL ends a connection, as when it shuts down. */
+const DISCONNECTED = '57P';
+// Without a delay of its own, the system first probes a silent connection after two hours.
+const PATIENCE = {connectionTimeoutMillis: 15_000, keepAlive: true, keepAliveInitialDelayMillis: 15_000};
 
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.DATE, String);
@@ -40,19 +49,26 @@ function sqlOn(client: pg.PoolClient): Sql {
 }
 
 export function openDatabase(config: pg.PoolConfig): Database {
-    const pool = new pg.Pool({types, connectionTimeoutMillis: 15_000, keepAlive: true, ...config});
+    const pool = new pg.Pool({types, ...PATIENCE, ...config});
+    const lost = new WeakSet<pg.PoolClient>();
     // A lost connection fails its query, if it has one, and the pool drops it. Unheard, the event ends the process.
     pool.on('error', () => {});
-    pool.on('connect', client => client.on('error', () => {}));
+    pool.on('connect', client => client.on('error', () => lost.add(client)));
 
     async function connected<T>(work: (sql: Sql) => Promise<T>): Promise<T> {
         const client = await pool.connect().catch((error: NodeJS.ErrnoException) => {
-            throw new DatabaseUnreachable(`Sem conexão com o banco de dados: ${error.message || error.code}`);
+            throw new DatabaseUnreachable(error);
         });
         try {
             return await work(sqlOn(client));
+        } catch (thrown) {
+            const error = thrown as NodeJS.ErrnoException;
+            if (error instanceof pg.DatabaseError && error.code?.startsWith(DISCONNECTED)) {
+                lost.add(client);
+            }
+            throw lost.has(client) ? new DatabaseUnreachable(error) : error;
         } finally {
-            client.release();
+            client.release(lost.has(client));
         }
     }
 
