@@ -19,7 +19,7 @@ export function texts() {
 
 /** Retries `check` until it stops throwing. A failure shows what was on the screen. */
 export function eventually(check) {
-    const onTimeout = error => Object.assign(error, {message: `${error.message}\n\nOn screen: ${texts().join(' | ')}`});
+    const onTimeout = error => new Error(`${error.message.split('<View')[0]}\nOn screen: ${texts().join(' | ')}`);
     return waitFor(check, {interval: 15, onTimeout});
 }
 

@@ -24,6 +24,8 @@ export async function startServer() {
         advance: remote('advance'),
         setActive: remote('setActive'),
         query: remote('query'),
+        dump: remote('dump'),
+        restore: remote('restore'),
         /** Calls an export of one of the server's modules, named by its path from the project's root. */
         run: remote('run'),
         async addCooperative(fields = {}) {

@@ -15,7 +15,8 @@ function Countdown({lock}: {lock: Lock}): ReactElement {
     if (seconds === 0) {
         return <NoticeBar urgent tone="info" message={signInText.lockOver} />;
     }
-    const countdown = `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+    // Not "14:59", which reads as a time of day.
+    const countdown = `${Math.floor(seconds / 60)} min ${String(seconds % 60).padStart(2, '0')} s`;
     // Announced once, not every second.
     return <NoticeBar urgent={seconds === atFirst} tone="danger" icon="lock" message={signInText.locked(countdown)} />;
 }
