@@ -1,4 +1,5 @@
 import {readFile} from 'node:fs/promises';
+import {createSecureContext} from 'node:tls';
 import {Option, type Command} from 'commander';
 import {isLoopback, listen, type Address} from '../http/listen';
 import {openOperatorDatabase} from './operatorDatabase';
@@ -12,11 +13,23 @@ interface Options {
     tlsCert?: string;
     tlsKey?: string;
     behindTlsProxy?: boolean;
+    logLevel: string;
+}
+
+async function readCertificate(certPath: string, keyPath: string): Promise<Address['tls']> {
+    try {
+        const tls = {cert: await readFile(certPath), key: await readFile(keyPath)};
+        createSecureContext(tls);
+        return tls;
+    } catch (error) {
+        const {message} = error as Error;
+        throw new Error(`Não é possível usar o certificado ${certPath} com a chave ${keyPath} (${message}).`);
+    }
 }
 
 async function addressOf({host, port, tlsCert, tlsKey, behindTlsProxy}: Options): Promise<Address> {
     if (tlsCert && tlsKey) {
-        return {host, port, tls: {cert: await readFile(tlsCert), key: await readFile(tlsKey)}};
+        return {host, port, tls: await readCertificate(tlsCert, tlsKey)};
     }
     if (tlsCert || tlsKey) {
         throw new Error('Informe --tls-cert e --tls-key juntos.');
@@ -36,7 +49,7 @@ async function serve(options: Options, command: Command): Promise<void> {
     const {createLog, standardError} = await import('../log');
     const db = await openOperatorDatabase();
     try {
-        const log = createLog(standardError(), process.env.LOG_LEVEL);
+        const log = createLog(standardError(), options.logLevel);
         const listener = await listen(createApp({db, now: () => new Date(), log}, options), address);
         const stop = stopRequested();
         print(command, {url: listener.url}, `Atendendo em ${listener.url}`);
@@ -56,5 +69,11 @@ export function addServeCommand(program: Command): void {
         .addOption(new Option('--tls-cert <ARQUIVO>', 'certificado, em PEM').env('DAIRY_TLS_CERT'))
         .addOption(new Option('--tls-key <ARQUIVO>', 'chave do certificado, em PEM').env('DAIRY_TLS_KEY'))
         .option('--behind-tls-proxy', 'um proxy à frente termina o TLS e envia X-Forwarded-Proto e X-Forwarded-For')
+        .addOption(
+            new Option('--log-level <NIVEL>', 'o que vai para o log')
+                .env('LOG_LEVEL')
+                .choices(['info', 'error', 'silent'])
+                .default('info'),
+        )
         .action(serve);
 }
