@@ -10,6 +10,7 @@ import {addFiscalCommands} from './fiscal';
 import {addImportCommands} from './import';
 import {printable} from './output';
 import {addPasswordCommands} from './password';
+import {inPortuguese} from './portuguese';
 import {addProducerCommands} from './producer';
 import {addServeCommand} from './serve';
 
@@ -20,6 +21,10 @@ const program = new Command('dairy-account')
     .helpOption('-h, --help', 'mostra esta ajuda')
     .helpCommand(false)
     .configureHelp({showGlobalOptions: true})
+    .configureOutput({
+        writeOut: text => process.stdout.write(inPortuguese(text)),
+        writeErr: text => process.stderr.write(inPortuguese(text)),
+    })
     .exitOverride();
 
 // Each command imports its heavy libraries when it runs, so that the others start quickly.
@@ -39,8 +44,7 @@ await program.parseAsync().catch((error: Error) => {
         console.error(printable(error.message));
     }
     if (process.exitCode !== 0 && process.argv.includes('--json')) {
-        console.log(
-            JSON.stringify(error instanceof ServerRefusal ? error.body : {code: 'failed', message: error.message}),
-        );
+        const message = error instanceof CommanderError ? inPortuguese(error.message) : error.message;
+        console.log(JSON.stringify(error instanceof ServerRefusal ? error.body : {code: 'failed', message}));
     }
 });

@@ -2,9 +2,21 @@ import type {Operator} from '../accounts/operator';
 import type {Database} from '../database/database';
 import {actorName, requiredSetting} from './options';
 
+function databaseUrl(): string {
+    const url = requiredSetting('DATABASE_URL', 'o endereço do PostgreSQL');
+    // The host may be left out, for a local socket.
+    if (!/^postgres(ql)?:\/\//.test(url) || !URL.canParse(url.replace('@/', '@localhost/'))) {
+        throw new Error(
+            'DATABASE_URL precisa ter a forma postgres://usuario:senha@servidor/banco. ' +
+                'Na senha, escreva # como %23, / como %2F e ? como %3F.',
+        );
+    }
+    return url;
+}
+
 /** The database of `DATABASE_URL`, migrated. */
 export async function openOperatorDatabase(): Promise<Database> {
-    const connectionString = requiredSetting('DATABASE_URL', 'o endereço do PostgreSQL');
+    const connectionString = databaseUrl();
     const {openDatabase} = await import('../database/database');
     const {migrate} = await import('../database/migrate');
     const db = openDatabase({connectionString});
