@@ -14,7 +14,7 @@ export const privacyText = translated({
             },
             {
                 title: 'Sua voz',
-                body: 'Vira texto no próprio celular. O som não é guardado nem enviado, e ninguém o ouve.',
+                body: 'Vira texto no próprio celular. O som não é guardado nem enviado, e ninguém o ouve. Só o texto da pergunta vai ao servidor, que não o guarda.',
             },
             {
                 title: 'Excluir a conta',
@@ -64,7 +64,7 @@ export const privacyText = translated({
             },
             {
                 title: 'Your voice',
-                body: 'It becomes text on the phone itself. The sound is not stored or sent, and nobody listens to it.',
+                body: 'It becomes text on the phone itself. The sound is not stored or sent, and nobody listens to it. Only the text of the question goes to the server, which does not keep it.',
             },
             {
                 title: 'Deleting the account',

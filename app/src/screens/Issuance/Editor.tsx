@@ -24,6 +24,7 @@ import {goBack, goTo, type ScreenProps} from '../../utils/navigation';
 import {LineEditor} from './LineEditor';
 import {previewOf, productIn} from './preview';
 import {TaskNotices} from './TaskNotices';
+import {useTask} from './useTask';
 
 interface Props extends ScreenProps {
     draft: Draft;
@@ -35,14 +36,16 @@ export function Editor({componentId, draft, onReview}: Props): ReactElement {
     const catalog = useAppSelector(selectCatalog);
     const begun = useAppSelector(state => draft.id in state.issuance.drafts);
     const unsaved = useAppSelector(state => state.issuance.unsaved);
-    const [checked, setChecked] = useState(false);
+    const task = useTask(draft.id);
+    // Counted, and used as a key, so that each tap brings the first error into view again.
+    const [checks, setChecks] = useState(0);
     const {customer, value, problem} = previewOf(draft, catalog);
     const edit = (change: Partial<Draft>): void => void dispatch(draftEdited({...draft, ...change}));
     const openForm = (ref: RecordRef): void => goTo(componentId, 'Issuance/Registrations/Form', ref);
     const pick = (kind: RecordRef['kind']): void => goTo(componentId, 'Issuance/Registrations/List', {kind, onPick});
 
     function onPick(record: Customer | Product): void {
-        setChecked(false);
+        setChecks(0);
         if ('price' in record) {
             const line = {key: nanoid(), productId: record.id, qty: '', price: asTyped(record.price, 2)};
             edit({lines: [...draft.lines, line]});
@@ -52,7 +55,7 @@ export function Editor({componentId, draft, onReview}: Props): ReactElement {
     }
 
     function review(): void {
-        setChecked(true);
+        setChecks(checks + 1);
         Keyboard.dismiss();
         if (!problem) {
             onReview();
@@ -66,7 +69,7 @@ export function Editor({componentId, draft, onReview}: Props): ReactElement {
 
     return (
         <Screen title={text.newInvoice} backFrom={componentId} footer={<Button label={text.review} onPress={review} />}>
-            <TaskNotices taskKey={draft.id} />
+            <TaskNotices task={task} />
             <SectionHeader title={registrationText.customers.one} />
             <Row strong title={customer?.name ?? registrationText.customers.pick} onPress={() => pick('customers')} />
             {customer && (
@@ -79,10 +82,10 @@ export function Editor({componentId, draft, onReview}: Props): ReactElement {
             <SectionHeader title={registrationText.products.title} />
             {draft.lines.map(line => (
                 <LineEditor
-                    key={line.key}
+                    key={`${line.key}/${checks}`}
                     line={line}
                     product={productIn(catalog, line.productId)}
-                    checked={checked}
+                    checked={checks > 0}
                     onChange={next => edit({lines: draft.lines.flatMap(each => (each === line ? (next ?? []) : each))})}
                     onEditProduct={() => openForm({kind: 'products', id: line.productId})}
                 />
@@ -90,7 +93,9 @@ export function Editor({componentId, draft, onReview}: Props): ReactElement {
             <Block>
                 <Button kind="secondary" icon="plus" label={text.addLine} onPress={() => pick('products')} />
             </Block>
-            {checked && problem && <NoticeBar urgent tone="danger" message={text.incomplete[problem]} />}
+            {checks > 0 && problem && (
+                <NoticeBar key={checks} urgent tone="danger" message={text.incomplete[problem]} />
+            )}
             <Row strong title={text.total} value={formatMoney(value)} />
             {begun && (
                 <Block>

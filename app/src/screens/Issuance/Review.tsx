@@ -15,6 +15,7 @@ import {useHardwareBack} from '../../utils/useHardwareBack';
 import {Contents} from './Contents';
 import {previewOf} from './preview';
 import {TaskNotices} from './TaskNotices';
+import {useTask} from './useTask';
 
 /** Send takes the place of Review, so it waits out the second half of a double tap. */
 const DOUBLE_TAP_MS = 600;
@@ -23,7 +24,7 @@ export function Review({draft, onBack}: {draft: Draft; onBack: () => void}): Rea
     const dispatch = useDispatch();
     const {customer, lines, value, problem} = previewOf(draft, useAppSelector(selectCatalog));
     const mayIssue = useAppSelector(selectMayIssue);
-    const task = useAppSelector(state => state.issuance.tasks[draft.id]);
+    const task = useTask(draft.id);
     const [justOpened, setJustOpened] = useState(true);
     const unanswered = draft.sendId !== null && task !== 'working';
     const send = (): void => void dispatch(sendRequested(draft.id));
@@ -45,7 +46,7 @@ export function Review({draft, onBack}: {draft: Draft; onBack: () => void}): Rea
                     <Button icon="send" label={text.send} inert={justOpened} busy={task === 'working'} onPress={send} />
                 )
             }>
-            <TaskNotices taskKey={draft.id} />
+            <TaskNotices task={task} />
             {unanswered && <NoticeBar urgent tone="warning" icon="clock" message={text.frozen} />}
             {!mayIssue && !task && <NoticeBar tone="danger" message={text.problem.moduleOff} />}
             {problem && !task && !unanswered && <NoticeBar tone="danger" message={text.incomplete[problem]} />}

@@ -15,9 +15,12 @@ export interface InvoiceRef {
     invoiceId: string;
 }
 
+/** A request under way, or why the last one failed. */
+export type Task = 'working' | IssuanceProblem;
+
 interface IssuanceState extends Unsent {
-    /** Requests under way, and why the last one failed: by a draft's id, or a record's `keyOf`. */
-    tasks: Record<string, 'working' | IssuanceProblem>;
+    /** By a draft's id, or a record's `keyOf`. */
+    tasks: Record<string, Task>;
     /** What became of each draft that was sent since the app started. */
     sent: Record<string, InvoiceRef>;
     /** The phone is full, so what was typed would not outlive a restart. */

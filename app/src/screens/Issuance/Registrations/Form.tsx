@@ -16,6 +16,7 @@ import {confirmFirst} from '../../../utils/confirm';
 import {goBack, type ScreenProps} from '../../../utils/navigation';
 import {useHardwareBack} from '../../../utils/useHardwareBack';
 import {TaskNotices} from '../TaskNotices';
+import {useTask} from '../useTask';
 import {Fields} from './Fields';
 
 /** Creates, edits or deletes a customer or a product. What is typed is kept on the phone until the server has it. */
@@ -24,7 +25,7 @@ export default function RegistrationForm({componentId, kind, id}: ScreenProps & 
     const key = keyOf({kind, id});
     const record = useAppSelector(state => selectCatalog(state)?.[kind].find(each => each.id === id));
     const edits = useAppSelector(state => state.issuance.forms[key]);
-    const task = useAppSelector(state => state.issuance.tasks[key]);
+    const task = useTask(key);
     const working = task === 'working';
 
     const saved = typedFieldsOf(kind, record);
@@ -33,7 +34,8 @@ export default function RegistrationForm({componentId, kind, id}: ScreenProps & 
     const {value: fields, problems} =
         kind === 'customers' ? checkFields(CUSTOMER_RULES, values) : checkFields(PRODUCT_RULES, values);
     const [resumed] = useState(changed);
-    const [checked, setChecked] = useState(false);
+    // Counted, and used as a key, so that each tap brings the first error into view again.
+    const [checks, setChecks] = useState(0);
     const wasWorking = useRef(false);
 
     useHardwareBack(leave);
@@ -45,7 +47,7 @@ export default function RegistrationForm({componentId, kind, id}: ScreenProps & 
     }, [componentId, task, working]);
 
     function submit(): void {
-        setChecked(true);
+        setChecks(checks + 1);
         Keyboard.dismiss();
         if (fields) {
             dispatch(recordSubmitted({kind, id, fields}));
@@ -79,12 +81,13 @@ export default function RegistrationForm({componentId, kind, id}: ScreenProps & 
             title={record ? text[kind].one : text[kind].add}
             onBack={leave}
             footer={<Button label={text.save} busy={working} onPress={submit} />}>
-            <TaskNotices taskKey={key} />
+            <TaskNotices task={task} />
             {resumed && changed && !task && <NoticeBar tone="info" message={text.resumed} />}
             <Block>
                 <Fields
                     values={values}
-                    problems={checked ? problems : {}}
+                    key={checks}
+                    problems={checks > 0 ? problems : {}}
                     editable={!working}
                     onChange={typed => dispatch(formEdited({key, typed}))}
                 />
