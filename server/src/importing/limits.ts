@@ -19,7 +19,7 @@ export const LIMITS = {
     textBytes: 256 * MB,
     lines: 3_000_000,
     /** Once unzipped. */
-    workbookBytes: 480 * MB,
+    workbookBytes: 128 * MB,
     /** Rows times columns, empty cells included, over all sheets. */
     workbookCells: 50_000_000,
     pdfBytes: 8 * MB,

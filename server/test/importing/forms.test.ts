@@ -56,7 +56,7 @@ const FORMS = {
     'commas and decimal points': rows => written(respelled(rows, NUMBERS, dotted), {separator: ','}),
     tabs: rows => written(rows, {separator: '\t'}),
     bars: rows => written(rows, {separator: '|'}),
-    'every cell in quotes': rows => written(rows, {quoteAll: true}),
+    'every cell in quotes': rows => written(rows, {quoteAll: true, end: '\r\n'}),
     'a sep= line': rows => `sep=;\n${written(rows)}`,
     CRLF: rows => written(rows, {end: '\r\n'}),
     CR: rows => written(rows, {end: '\r'}),
@@ -81,6 +81,8 @@ const FORMS = {
         written([...TITLES, header, ...rows.flatMap(row => [row, ['', '']])]),
     'titles and header on each page': ([header, first, ...rows]) =>
         written([...TITLES, header, ['-----'], first, ['\f'], ...TITLES, header, ['-----'], ...rows]),
+    'captions and subtotals': ([header, ...rows]) =>
+        written([header, ...rows.flatMap(row => [[`Produtor: ${row[0]}`], row, [`Subtotal ${row[0]}`, '', '1']])]),
     'a total and a footer': rows =>
         written([...rows, ['Total geral', '', '', '5.990,50'], ['3 registros'], ['Gerado pelo sistema']]),
     'ISO dates': dates((day, month, year) => `${year}-${month}-${day}`),
@@ -149,10 +151,11 @@ describe('CSV', () => {
                 'cpf_cnpj;mes;descricao;valor',
                 `${CONCEICAO};11/2026;Total Nutrição Animal;60,00`,
                 `${CONCEICAO};11/2026;Total de descontos;60,00`,
+                `${CONCEICAO};11/2026;Líquido a receber;940,00`,
             ),
         });
         expect(records).toMatchObject([{label: 'Total Nutrição Animal'}]);
-        expect([...notes].join()).toMatch(/^Linhas de total.*a\.csv: 3\.$/);
+        expect([...notes].join()).toMatch(/^Linhas de total.*a\.csv: 3, 4\.$/);
     });
 
     test('rows keep their values and line numbers through a long file with line breaks in its cells', async () => {
@@ -207,6 +210,15 @@ describe('xlsx', () => {
         expect((await check({'a.xlsx': xlsx({Coletas: rows}, {date1904})})).records).toMatchObject([
             {date: '2026-11-01'},
         ]);
+    });
+
+    test("a sheet of producers' rows that is not recognised is a problem, and not a note to skip", async () => {
+        const Descontos = [
+            ['CPF', 'Período', 'Histórico', 'Montante'],
+            [CONCEICAO, '11/2026', 'Frete', 60],
+        ];
+        const workbook = xlsx({Pagamentos: rowsOf(EXAMPLE['pagamentos.csv']), Descontos});
+        expect((await check({'a.xlsx': workbook})).problems).toMatchObject([{sheet: 'Descontos', line: 1}]);
     });
 
     test("a formula's error is a problem at its sheet, row and column, and not an empty cell", async () => {

@@ -33,9 +33,9 @@ function workbookClaiming(unzippedSize) {
 
 test.each([
     ['3.000.000 linhas', {'a.csv': '\n'.repeat(LIMITS.lines + 1)}],
-    ['262144 caracteres', {'a.csv': csv('cpf_cnpj;nome', 'x'.repeat(600_000), 'x')}],
+    ['65536 caracteres', {'a.csv': csv('cpf_cnpj;nome', 'x'.repeat(600_000), 'x')}],
     ['1000 caracteres', {'a.csv': csv('cpf_cnpj;nome', `${JOAO};${'x'.repeat(1001)}`)}],
-    ['480 MB', {'a.xlsx': workbookClaiming(LIMITS.workbookBytes + 1)}],
+    ['128 MB', {'a.xlsx': workbookClaiming(LIMITS.workbookBytes + 1)}],
     ['50.000.000 células', {'a.xlsx': xlsx({Coletas: [['cpf_cnpj', 'nome'], [{value: 1, at: 'XFD1048576'}]]})}],
     ['20 níveis', {[`${'a/'.repeat(22)}a.csv`]: ''}],
     ['limite é de 40', {'a.xml': '<a>'.repeat(50_000) + '</a>'.repeat(50_000)}],

@@ -8,7 +8,7 @@ import type {Row, Sheet} from './sheets';
 
 const SEPARATORS = [';', ',', '\t', '|'];
 /** In characters. A text is parsed a slice at a time, so that its rows are never all in memory. */
-const SLICE = 256 * 1024;
+const SLICE = 64 * 1024;
 
 function* rowsOf(text: string, delimiter: string, onProgress?: (fraction: number) => void): Generator<Row> {
     let line = 1;
@@ -47,7 +47,8 @@ export function decodeText(bytes: Buffer): string {
 
 /** The text as each separator would split it. The header tells which is right; titles and decimal commas mislead. */
 export function csvReadings(bytes: Buffer): Sheet[] {
-    const text = decodeText(bytes).replace(/\r\n?/g, '\n');
+    // The CR of a CRLF is trimmed with its cell, which spares a copy of the text.
+    const text = decodeText(bytes).replace(/\r(?!\n)/g, '\n');
     if (/^\s*<[!?a-z]|^%PDF|\0/i.test(text.slice(0, 8))) {
         throw new Illegible(
             'o conteúdo não é CSV nem xlsx; abra o arquivo em uma planilha e salve em um desses formatos',

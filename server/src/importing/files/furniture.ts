@@ -2,12 +2,15 @@ import type {Header} from './headers';
 import {plain, textOf, type Row} from './sheets';
 
 const TOTAL = /^(sub-? ?)?tota(l|is)( geral)?( (d[aeo]s? )?(descontos|produtor|mes|compra))?:?$/;
+const BALANCE = /^(total |valor )?(bruto|liquido)( a (receber|pagar))?:?$/;
 const FOOTER =
     /^\W*((sub-? ?)?tota(l|is)|grand total|soma|media|pag(ina|e)?|emitido|gerado|impresso|fim|\d+ (registros?|linhas?|rows?))\b/;
+/** As above each group of a report: `Produtor: ...`. */
+const CAPTION = /^[a-z/ ]+: /;
 const LONG_NUMBER = /\d{3}\.?\d{3}\.?\d{3}|\/\w{4}-\d\d/;
 
 export function isTotal(label: string): boolean {
-    return TOTAL.test(plain(label));
+    return [TOTAL, BALANCE].some(wording => wording.test(plain(label)));
 }
 
 /** Empty, or a rule drawn with dashes. */
@@ -33,6 +36,10 @@ export function isFooter({cells}: Row, {columns}: Header, taxId?: string): boole
             : (gaps > 0 && TOTAL.test(text)) || (nameless && gaps > 1 && FOOTER.test(text)),
     );
     const [first = '', ...rest] = texts;
-    const alone = !taxId && rest.every(text => !text) && /[a-z]{2}/.test(first) && !LONG_NUMBER.test(first);
+    const alone =
+        !taxId &&
+        rest.every(text => !text) &&
+        /[a-z]{2}/.test(first) &&
+        (CAPTION.test(first) || !LONG_NUMBER.test(first));
     return saysSo || (alone && (FOOTER.test(first) || !freeText.includes(0)));
 }

@@ -25,6 +25,8 @@ export interface Header {
     fault?: string;
     /** On a list of producers that has a column of another table: what it lacks to be that one. */
     doubt?: string;
+    /** On one with a fault: taxpayer numbers stand below it. */
+    hasRecords?: boolean;
 }
 
 const KEYS = new Map(TABLES.flatMap(table => TABLE_FORMS[table].columns.map(({name}) => [name, headingKey(name)])));
@@ -102,9 +104,12 @@ export function findHeader(sheet: Sheet, mapping: Mapping): Header | undefined {
     let tried = 0;
     try {
         for (const row of sheet.rows()) {
-            // Records have begun, and must not pass for the titles of a table further down.
-            if (nearest && isNearMiss(nearest) && standsUnder(row, nearest)) {
-                break;
+            if (nearest && standsUnder(row, nearest)) {
+                nearest.hasRecords = true;
+                // They must not pass for the titles of a table further down.
+                if (isNearMiss(nearest)) {
+                    break;
+                }
             }
             if (row.cells.some(textOf)) {
                 const header = asHeader(row, mapping);

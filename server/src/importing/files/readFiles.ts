@@ -77,8 +77,9 @@ async function readFile({file, named, fault}: FoundFile, reading: Reading): Prom
         .filter(table => table.header.fault)
         .map(({sheet, header}): Finding => {
             const problem = problemIn({source: {file, sheet: sheet.name}, line: header.line}, header.fault!);
-            const matters = isNearMiss(header) || (meantAsTable && tables.length === 0);
-            return matters ? {type: 'problem', problem, cutShort: isNearMiss(header)} : skip(file, problem.message);
+            const cutShort = isNearMiss(header) || header.hasRecords;
+            const matters = cutShort || (meantAsTable && tables.length === 0);
+            return matters ? {type: 'problem', problem, cutShort} : skip(file, problem.message);
         });
     return [misses, readTables(file, tables, reading)];
 }

@@ -1,5 +1,5 @@
 /** Only a workbook gives anything but text. */
-export type Cell = string | number | boolean | Date | null | undefined;
+export type Cell = string | number | boolean | null | undefined;
 
 export interface Row {
     line: number;
@@ -22,9 +22,6 @@ export function textOf(cell: Cell): string {
     if (typeof cell === 'number') {
         // A spreadsheet shows 15 digits; past them is the noise of its binary arithmetic.
         return String(Number(cell.toPrecision(15)));
-    }
-    if (cell instanceof Date) {
-        return new Date(Math.round(cell.getTime() / 1000) * 1000).toJSON()?.slice(0, 19) ?? '#DATA!';
     }
     return String(cell ?? '')
         .normalize()

@@ -46,8 +46,12 @@ class Sender {
         return this.size.records >= BATCH.records || this.size.bytes >= BATCH.bytes ? this.flush() : undefined;
     }
 
+    batchIds(): Promise<string[]> {
+        return Promise.all(this.sent);
+    }
+
     async commit(options: Omit<ImportRequest, ListName>): Promise<Report> {
-        const request: ImportRequest = {...this.body(), ...options, batchIds: await Promise.all(this.sent)};
+        const request: ImportRequest = {...this.body(), ...options, batchIds: await this.batchIds()};
         return this.client('POST', '/imports', request);
     }
 
@@ -120,10 +124,13 @@ export async function uploadFiles(client: CoopClient, paths: string[], options: 
 
     const registered = async (): Promise<string[]> =>
         (await client<{taxId: string}[]>('GET', '/producers')).map(({taxId}) => taxId);
-    await readFiles(paths, {...options, registered}, take).catch(async error => {
+    try {
+        await readFiles(paths, {...options, registered}, take);
+        await sender.batchIds();
+    } catch (error) {
         await sender.abandon();
         throw error;
-    });
+    }
     if (sender.isEmpty && outcome.problemCount > 0) {
         return outcome;
     }

@@ -2,6 +2,7 @@ import {unzipSync, zipSync} from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 import {formatNumber} from '../../../../domain/format';
 import {LIMITS, MB} from '../limits';
+import {memoize} from '../memoize';
 import {Illegible} from './findings';
 import type {Cell, Sheet} from './sheets';
 
@@ -12,6 +13,9 @@ const MENDS: [string, string][] = [
     [' t="e"', ' t="str"'],
     ['date1904="true"', 'date1904="1"'],
 ];
+
+/** Date and time to the second, as text, so that equal cells are read once. */
+const dateText = memoize((time: number) => new Date(Math.round(time / 1000) * 1000).toJSON()?.slice(0, 19) ?? '#DATA!');
 
 function partsOf(bytes: Buffer): Map<string, Uint8Array> {
     let total = 0;
@@ -67,7 +71,10 @@ export async function workbookSheets(bytes: Buffer): Promise<Sheet[]> {
             name: sheet,
             *rows(onProgress) {
                 for (const [index, cells] of data.entries()) {
-                    yield {line: index + 1, cells: cells as Cell[]};
+                    yield {
+                        line: index + 1,
+                        cells: cells.map(cell => (cell instanceof Date ? dateText(cell.getTime()) : (cell as Cell))),
+                    };
                     if (index % PROGRESS_ROWS === PROGRESS_ROWS - 1) {
                         onProgress?.(index / data.length);
                     }
@@ -75,6 +82,10 @@ export async function workbookSheets(bytes: Buffer): Promise<Sheet[]> {
             },
         }));
     } catch (error) {
+        if (error instanceof RangeError) {
+            // The library goes deeper into the stack the longer a sheet takes.
+            throw new Illegible('a planilha é grande demais para este computador; salve como CSV');
+        }
         throw error instanceof Illegible
             ? error
             : new Illegible('a planilha está corrompida ou não é um .xlsx; salve de novo como .xlsx ou CSV');
