@@ -51,6 +51,13 @@ describe.runIf(postgresUrl)('on PostgreSQL', () => {
         });
     }
 
+    async function anotherServer() {
+        const {url, stop} = await startCliServer(['serve'], {DATABASE_URL: world.server.databaseUrl});
+        const kill = () => stop('SIGKILL');
+        onTestFinished(kill);
+        return {env: {...world.cooperative.env, DAIRY_URL: url}, kill};
+    }
+
     const VICTIMS = {
         async command(files) {
             return () => {
@@ -59,10 +66,7 @@ describe.runIf(postgresUrl)('on PostgreSQL', () => {
             };
         },
         async server(files) {
-            const {url, stop} = await startCliServer(['serve'], {DATABASE_URL: world.server.databaseUrl});
-            const kill = () => stop('SIGKILL');
-            onTestFinished(kill);
-            const env = {...world.cooperative.env, DAIRY_URL: url};
+            const {env, kill} = await anotherServer();
             return () => ({kill, confirmed: upload({env}, files).then(Boolean, () => false)});
         },
     };
@@ -95,13 +99,14 @@ describe.runIf(postgresUrl)('on PostgreSQL', () => {
         300_000,
     );
 
-    test('two imports at once leave what one after the other would', async () => {
+    test('two imports at once, on two servers, leave what one after the other would', async () => {
+        const elsewhere = await anotherServer();
         let second;
         const {running: first} = await pausedAt(
             'deliveries',
             () => upload(world.cooperative, month(1)),
             async () => {
-                second = upload(world.cooperative, month(2, MEMBERS.toReversed()));
+                second = upload(elsewhere, month(2, MEMBERS.toReversed()));
                 await until(
                     "pg_stat_activity where datname = current_database() and wait_event_type = 'Lock' offset 1",
                 );
@@ -120,20 +125,25 @@ describe.runIf(postgresUrl)('on PostgreSQL', () => {
         expect(answers.map(answer => answer.status).sort()).toEqual([200, 422]);
     });
 
-    test('producers sign in and read the old figures until the import commits', async () => {
+    test('producers sign in and read the old figures until the import commits, however many wait behind it', async () => {
         await upload(world.cooperative, month(1));
         const producer = await world.server.signUp(world.cooperative, JOAO);
         const litersIn = async route => (await producer.get(`/${route}?month=2026-11`)).body[0].liters;
+        let queued;
         const {running} = await pausedAt(
             'audit_log',
             () => upload(world.cooperative, month(2)),
             async () => {
+                queued = Array.from({length: 15}, () => world.cooperative.post('/imports', {}));
+                await until(
+                    `staged_batches where cooperative_id = '${world.cooperative.id}' and other_records + delivery_count = 0 offset 14`,
+                );
                 const login = await world.server.anonymous.post('/auth/login', {taxId: JOAO, password: PASSWORD});
                 expect([login.status, (await producer.post('/sync', {have: {}})).status]).toEqual([200, 200]);
                 expect([await litersIn('deliveries'), await litersIn('statements')]).toEqual([1, 1]);
             },
         );
-        await running;
+        await Promise.all([running, ...queued]);
         expect([await litersIn('deliveries'), await litersIn('statements')]).toEqual([2, 2]);
     });
 });

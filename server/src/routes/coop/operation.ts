@@ -32,13 +32,25 @@ export function operation<Params, Query, Body, Answer>(definition: Operation<Par
 
 export type Audit = (action: string, detail: AuditEntry['detail']) => Promise<void>;
 
+/** Each cooperative's latest write. Those that wait for it here hold none of the connections that producers read through. */
+const latestWrites = new Map<string, Promise<unknown>>();
+
 /** One transaction, in turn with the cooperative's other writes. `audit` records who did it. */
 export function write<T>(
     {db, now, cooperative, actor}: Caller,
     work: (sql: Sql, audit: Audit) => Promise<T>,
 ): Promise<T> {
-    return db.transaction(async sql => {
-        await lockCooperative(sql, cooperative.id);
-        return work(sql, (action, detail) => insertAuditEntry(sql, cooperative.id, {at: now(), actor, action, detail}));
-    });
+    const written = Promise.resolve(latestWrites.get(cooperative.id)).then(() =>
+        db.transaction(async sql => {
+            await lockCooperative(sql, cooperative.id);
+            return work(sql, (action, detail) =>
+                insertAuditEntry(sql, cooperative.id, {at: now(), actor, action, detail}),
+            );
+        }),
+    );
+    latestWrites.set(
+        cooperative.id,
+        Promise.allSettled([written]).then(() => {}),
+    );
+    return written;
 }
