@@ -20,7 +20,7 @@ describe.each(DISPLAYS)('$width x $height at font scale $fontScale', display => 
         };
         await app.signIn(await member({...SMALL_FARM, statements: [{...NOVEMBER, liters: 480000}]}));
         await app.tap('Assistente');
-        await inspect('empty', /^Pergunte sobre/);
+        await inspect('empty', /^Pergunte/);
 
         const {release} = app.link.hold(ASK);
         await app.tap('Quantos litros entreguei ontem?');

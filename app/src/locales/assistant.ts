@@ -2,7 +2,7 @@ import {translated} from './translated';
 
 export const assistantText = translated({
     pt: {
-        welcome: 'Pergunte sobre o seu leite, o pagamento, as notas ou as compras. Por exemplo:',
+        welcome: 'Pergunte, por exemplo:',
         examples: [
             'Quantos litros entreguei ontem?',
             'Quanto vou receber este mês?',
@@ -36,7 +36,7 @@ export const assistantText = translated({
         },
     },
     en: {
-        welcome: 'Ask about your milk, payment, invoices or purchases. For example:',
+        welcome: 'Ask, for example:',
         examples: [
             'How many liters yesterday?',
             'How much will I be paid this month?',

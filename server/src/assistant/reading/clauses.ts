@@ -8,6 +8,7 @@ export interface Clause {
 /** Dictation has no punctuation, so a clause also starts at a question word or a reason. */
 const CLAUSE_START =
     / (?=(?:quant[oa]s?|qual|quais|how|what|porque|because|pois|e que|que (?:eu )?(?:preciso|quero|tenho que)|(?:pra|para) (?:eu|mim|poder|levar|mostrar|pagar)|so i|me (?:diz|diga|fala|passa|mostra)|(?:queria|quero) saber|tell me|(?:can|could) you) )/;
+const CLIPPED_GREETING = /^\s*(dia|tarde|noite|morning|afternoon|evening)\s*[,!]/i;
 const ASKS = /^(quant[oa]s?|qual|quais|how|what)\b/;
 
 /** A clause that starts like this narrows the question: "só da vaca malhada", "during the drought". */
@@ -21,6 +22,7 @@ const SOMEONE_DID = /\b(entregou|tirou|produziu|mandou|vendeu|recebeu|ganhou|gas
 
 export function clausesOf(text: string, repair: (word: string) => string): string[][] {
     return text
+        .replace(CLIPPED_GREETING, '')
         .split(/(?<!\d|\bn)[,.:]|[,.:](?![\dº°])(?<!\bn\.)|[;!?\n()]| [-–—] /i)
         .flatMap(sentence => wordsOf(sentence).map(repair).join(' ').split(CLAUSE_START))
         .filter(Boolean)

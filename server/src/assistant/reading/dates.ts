@@ -58,12 +58,12 @@ const WRITTEN_DATES: Rule[] = [
     ['(?<!DAY )0?(\\d\\d?)/(\\d{4}|[23]\\d)', (month, year) => `M${month} ${fullYear(year)}`],
     ['((?:19|20)\\d\\d)(?! (?:LITERS|MONEY)$)', 'Y$1'],
     ['(M\\d+) (Y\\d+ (?:(?:AND|OR|COMPARE|THAN) )?)(Y\\d+)', '$1 $2$1 $3'],
-    [`(THIS ${UNIT}(?: \\S+)* (?:AND|OR|THAN|COMPARE|TO)) PAST`, '$1 $2 PAST'],
+    [`(THIS ${UNIT}(?: \\S+)* (?:AND|OR|THAN|COMPARE|TO)) (?:PAST|LAST$)`, '$1 $2 PAST'],
     ['YEAR ([23]\\d)', fullYear],
     ['MONTH 0?(\\d|1[0-2])', 'M$1'],
     ['DAY (\\d\\d?) 0?(\\d|1[0-2])(?! (?:AND|\\d+|M\\d+))', 'DAY $1 M$2'],
     ['(?:THIS |THE )?MONTH (M\\d+)', '$1'],
-    ['(?:THIS |THE )?YEAR (Y\\d+)', '$1'],
+    ['(?:THIS |THE )?YEAR (Y\\d+)|(Y\\d+) YEAR(?! PAST)', '$1$2'],
 ];
 
 function relativeDates(today: IsoDate): Rule[] {
@@ -96,6 +96,7 @@ function relativeDates(today: IsoDate): Rule[] {
 
 const DAYS_OF_A_MONTH: Rule[] = [
     ['DAYS? [O0]?(\\d\\d?)', 'D$1'],
+    ['(?<=D\\d+(?: \\d\\d?)* )0?(\\d\\d?)(?=(?: \\d\\d?)* AND \\d)', 'D$1'],
     ['[O0]?(\\d\\d?) (M\\d+)', 'D$1 $2'],
     ['(?<!D\\d+ )(M\\d+) [O0]?(\\d\\d?)', 'D$2 $1'],
     ['(?<!D\\d+ )(M\\d+(?: Y\\d+)?) (D\\d+)(?! M\\d)', '$2 $1'],

@@ -70,7 +70,9 @@ function readStatistic(clues: Clues, request: Request): void {
         request.per ??= clues.choose({PERDAY: 'day', PERPICKUP: 'pickup'});
         request.per ??= request.statistic && ranksPickups ? 'pickup' : undefined;
     }
-    if (!isMonthly && clues.said('MORE LESS AVERAGE WHEN LAST')) {
+    // A month's liters are no answer to "on which day?".
+    const tellsTheDay = clues.said('WHEN') && (subject !== 'liters' || periods.length === 0);
+    if (!isMonthly && (tellsTheDay || clues.said('MORE LESS AVERAGE LAST O1'))) {
         clues.take('DAY');
     }
 }
@@ -137,7 +139,7 @@ export function readIntent(
     if (periods.length > 0 || request.pick) {
         clues.take('SOMETIME');
     }
-    if (!clues.allRead || (request.pick && request.statistic)) {
+    if (!clues.allRead || (request.pick && (request.statistic || (request.compare && periods.length > 0)))) {
         return 'unread';
     }
     const isOver = periods.length > 0 && periods.every(period => period.last < today || period.first > today);

@@ -64,7 +64,7 @@ export function withDigits(words: readonly string[], language: Language): string
     for (let index = 0; index < words.length; index++) {
         const [word, before, after] = [words[index]!, result.at(-1) ?? '', signsFrom(index + 1)];
         const counts =
-            /^(dia|mes|tanque|tank)$/.test(before) || /^(DAY|WEEK|MONTH|YEAR|de M\d|(TO|UNTIL) \d)/.test(after);
+            /^(dia|mes|tanque|tank)$/.test(before) || /^(DAY|WEEK|MONTH|YEAR|de (M\d|10)|(TO|UNTIL) \d)/.test(after);
         let digits = /^(um|uma)$/.test(word) && !counts ? undefined : valueAt(index);
         if (word === 'dez' && !counts && !/^(TEMPERATURE|LITERS|PICKUP)/.test(after) && !/^ultim/.test(before)) {
             result.push('dezembro');
@@ -82,7 +82,12 @@ export function withDigits(words: readonly string[], language: Language): string
             digits = valueAt(next)!.replace(/\d+/, String(joined));
             index = next;
         }
-        result.push(digits ?? word);
+        const isShortYear =
+            before === 'de' &&
+            /^M\d/.test(LEXICONS[language].get(result.at(-2) ?? '') ?? '') &&
+            /^[23]\d$/.test(digits ?? word) &&
+            !/^(TO|UNTIL) \d/.test(signsFrom(index + 1));
+        result.push((isShortYear ? '20' : '') + (digits ?? word));
     }
     return result;
 }

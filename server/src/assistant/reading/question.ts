@@ -10,7 +10,8 @@ import {signsOf} from './signs';
 import {repair} from './spelling';
 import {languageOf, wordsOf} from './words';
 
-const MAX_PERIODS = 6;
+/** The most periods, and the most subjects, in one question. */
+const MAX_PARTS = 6;
 
 const DECLINING: [RegExp, Declined][] = [
     [/\bPERSON\b/, 'otherPeople'],
@@ -44,7 +45,12 @@ function questionsIn(signs: string): string[] {
         return [signs.replace(both, '$1$2'), signs.replace(both, '$3$2')];
     }
     const questions: string[] = [];
-    for (const part of signs.split(/ (?=AND )/)) {
+    // "Quanto marcou o tanque?" may be either of its gauges.
+    const spelledOut =
+        /HOWMUCH/.test(signs) && !SUBJECT.test(signs) && !/NOW/.test(signs)
+            ? signs.replace('TANK', 'LITERS AND TEMPERATURE')
+            : signs;
+    for (const part of spelledOut.split(/ (?=AND )/)) {
         const last = questions.at(-1);
         const staysInStore = /#|BUY|SPEND/.test(last ?? '') && /BUY|SPEND|PRICE/.test(part) && !/[#@]/.test(part);
         if (last === undefined || (SUBJECT.test(last) && SUBJECT.test(part) && !staysInStore)) {
@@ -68,7 +74,7 @@ function standApart(periods: Period[], signs: string): boolean {
 function readSigns(signs: string, setting: Setting): Request[] | Declined {
     const declined = DECLINING.find(([pattern]) => pattern.test(signs));
     const dated = declined ? undefined : readPeriods(withAmounts(signs), setting.today);
-    if (!dated || dated.periods.length > MAX_PERIODS) {
+    if (!dated || dated.periods.length > MAX_PARTS) {
         return declined?.[1] ?? 'unread';
     }
     const requests: Request[] = [];
@@ -82,7 +88,7 @@ function readSigns(signs: string, setting: Setting): Request[] | Declined {
         }
         requests.push(request);
     }
-    return requests;
+    return requests.length > MAX_PARTS ? 'unread' : requests;
 }
 
 export function readQuestion(

@@ -11,7 +11,7 @@ const SOUNDS: [RegExp, string][] = [
     [/gu(?=[ei])/g, 'g'],
     [/^h/, ''],
     [/m(?![aeiou])/g, 'n'],
-    [/l(?![aeiouh])/g, 'u'],
+    [/(?<=[aeiou])l(?![aeiouh])/g, 'u'],
     [/ei(?=r)/g, 'e'],
     [/e/g, 'i'],
     [/o/g, 'u'],
@@ -27,24 +27,31 @@ const WORDS = {pt: [...OWN_WORDS.pt, ...NUMBER_WORDS.pt.keys()], en: [...OWN_WOR
 const KNOWN = new Set([...WORDS.pt, ...WORDS.en]);
 const SOUND = new Map(WORDS.pt.map(word => [word, soundOf(word)]));
 
-/** Short words of these kinds are never guessed at: "mães" is not "mais", nor "Nestlé" "neste". */
+/** Short words of these kinds are not guessed at: "mães" is not "mais", nor "Nestlé" "neste". */
 const TURNS_THE_SENSE = /^(MORE|LESS|THIS|NOW|AND|OR|TO|UNTIL|SINCE|MONEY)$/;
-
-/** One changed letter turns a short word into another word, so a short word may only lose or swap letters. */
-function isSlipOf(typed: string, word: string, steps: number): boolean {
-    if (typed[0] !== word[0] || Math.abs(typed.length - word.length) > steps || typed.length < 4 * steps) {
-        return false;
-    }
-    const sameLetters = (): boolean => [...typed].sort().join() === [...word].sort().join();
-    return (typed.length > 4 || word.length > 4 || sameLetters()) && editDistance(typed, word).steps <= steps;
-}
 
 /** Two words typed without their space: "mespassado". */
 function apart(typed: string, language: Language): string | undefined {
-    const cuts = Array.from(typed, (_, index) => [typed.slice(0, index), typed.slice(index)]);
-    const isMeant = (word: string): boolean =>
+    const isWord = (word: string): boolean =>
         /^(de|em|no|na|mes|ano|dia|bom|boa|how)$/.test(word) || (word.length > 3 && OWN_WORDS[language].has(word));
-    return cuts.find(pair => typed.length > 6 && pair.every(isMeant))?.join(' ');
+    return Array.from(typed, (_, index) => [typed.slice(0, index), typed.slice(index)])
+        .find(pair => typed.length > 5 && pair.every(isWord))
+        ?.join(' ');
+}
+
+/** The slips that could have turned a word into `typed`, likeliest first. */
+function slipsGiving(typed: string, language: Language): ((word: string) => boolean)[] {
+    // A cedilla is lost with the accents, so "presso" must also be tried as "preco".
+    const sounds = language === 'pt' ? [soundOf(typed), soundOf(typed.replace(/ss?(?=[ao]s?$)/, 'c'))] : [];
+    const near = (word: string, steps = 1): boolean => word[0] === typed[0] && editDistance(typed, word).steps <= steps;
+    const isMonth = (word: string): boolean => /^M\d/.test(LEXICONS[language].get(word) ?? '');
+    return [
+        word => sounds.includes(SOUND.get(word) ?? soundOf(word)),
+        word => typed.length > 3 && word.length > typed.length && near(word),
+        // One changed letter turns a short word into another word.
+        word => typed.length > 4 && near(word),
+        word => typed.length > 7 && isMonth(word) && near(word, 2),
+    ];
 }
 
 /** The known word that was meant. A word that could be two different things is left as it is, and so stays unread. */
@@ -57,28 +64,26 @@ export function repair(typed: string, language: Language, names: Names): string 
         return typed;
     }
     const meaningOf = (word: string): string => LEXICONS[language].get(word) ?? word;
-    const candidates = [...WORDS[language], ...names.words].filter(
-        word => word.length > 5 || !TURNS_THE_SENSE.test(meaningOf(word)),
+    const undiminished = typed.replace(/zinh[oa]s?$|inh(?=[oa]s?$)/, '');
+    if (KNOWN.has(undiminished) && !/^M\d/.test(meaningOf(undiminished))) {
+        return undiminished;
+    }
+
+    const alike = [...WORDS[language], ...names.words].filter(word => Math.abs(word.length - typed.length) <= 2);
+    const swaps = new Set(
+        Array.from(typed.slice(1), (letter, at) => typed.slice(0, at) + letter + typed[at] + typed.slice(at + 2)),
     );
-    // A cedilla is lost with the accents, so "preço" typed as "presso" sounds like neither.
-    const sounds = [soundOf(typed), soundOf(typed.replace(/ss?(?=[ao]s?$)/, 'c'))];
-    const tests = [
-        (word: string) => language === 'pt' && sounds.includes(SOUND.get(word) ?? soundOf(word)),
-        (word: string) => meaningOf(word) !== '' && word.length > typed.length && isSlipOf(typed, word, 1),
-        (word: string) => meaningOf(word) !== '' && isSlipOf(typed, word, 1),
-        (word: string) => typed.length > 5 && isSlipOf(typed, word, 1),
-        (word: string) => /^(M\d|TEMPERATURE|YESTERDAY)/.test(meaningOf(word)) && isSlipOf(typed, word, 2),
-    ];
-    const plain = typed.replace(/z?inh([oa]s?)$/, (ending, vowel: string) => (ending.startsWith('z') ? '' : vowel));
-    if (KNOWN.has(plain) && !/^M\d/.test(meaningOf(plain))) {
-        return plain;
+    const safe = alike.filter(word => word.length > 5 || !TURNS_THE_SENSE.test(meaningOf(word)));
+    const found = [
+        alike.filter(word => typed.length > 3 && swaps.has(word)),
+        ...slipsGiving(typed, language).map(slip => safe.filter(slip)),
+    ].find(words => words.length > 0);
+    if (!found) {
+        return apart(typed, language) ?? typed;
     }
-    for (const test of tests) {
-        const found = candidates.filter(test);
-        if (found.length > 0) {
-            const meanings = new Set(found.map(word => meaningOf(word).replace(/^HOW.*| FUTURE$/, '')));
-            return meanings.size === 1 ? found[0]! : typed;
-        }
-    }
-    return apart(typed, language) ?? typed;
+    // "Passao" lacks a letter of "passado", whatever form of "passar" it also resembles.
+    const telling = found.filter(word => typed.length > 4 && word.length > typed.length && meaningOf(word) !== '');
+    const meant = telling.length > 0 ? telling : found;
+    const meanings = new Set(meant.map(word => meaningOf(word).replace(/(?<=^HOW).*| FUTURE$/, '')));
+    return meanings.size === 1 ? meant[0]! : typed;
 }

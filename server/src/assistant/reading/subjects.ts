@@ -19,7 +19,7 @@ const named: Reader = (clues, periods, known) => {
     const names = runs.map(run => run.replace(/[#?]/g, '').split(' '));
     const kinds = new Set(names.map(name => known.kindOf(name)).filter(Boolean));
     const isAboutMoney = clues.said('BUY SPEND DISCOUNT BONUS UNIT');
-    if (kinds.size > 1 || (runs.some(run => run.includes('?')) && !isAboutMoney)) {
+    if (kinds.size > 1 || (runs.some(run => run.includes('?')) && (!isAboutMoney || runs.length > 1))) {
         return 'unread';
     }
     if (names.some(isGrade) && !isAboutMoney && !clues.said('PAYMENT PAY MONEY')) {
@@ -101,7 +101,7 @@ const statementFigure: Reader = clues => {
         DISCOUNT: 'discounts',
         BONUS: 'bonuses',
     })!;
-    clues.take(subject === 'discounts' ? 'SPEND ITEM' : 'LITERS WHEN');
+    clues.take(subject === 'discounts' ? 'SPEND ITEM WHY' : 'LITERS WHEN');
     return {subject, storeOnly: subject === 'discounts' && clues.take('STORE BUY')};
 };
 

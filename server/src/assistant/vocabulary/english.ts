@@ -38,10 +38,10 @@ export const ENGLISH: Record<string, string> = {
     MONTHS: 'months',
     QUARTER: 'quarter',
     SEMESTER: 'semester',
-    YEAR: 'year annual yearly',
+    YEAR: 'year annual yearly tax|calendar|fiscal_year',
     YEARS: 'years',
     'THE WEEK': 'of|in|for_the_week',
-    'THE MONTH': 'of|in|for_the_month',
+    'THE MONTH': 'of|in|for_the_month mtd',
     'THE YEAR': 'ytd of|in|for_the_year',
     THIS: 'this',
     'TODAY MORNING': 'this_morning',
@@ -62,8 +62,9 @@ export const ENGLISH: Record<string, string> = {
     'SAME MONTH': 'same_month',
     EVER: 'ever all_time',
     SOMETIME: 'time period',
-    VAGUE: `before after night tonight season harvest summer winter spring autumn easter carnival holiday holidays lately recently
-        early late mid middle weekly weekdays weekends few couple while same other per|each_week per|each_year that_day|week|month|year`,
+    VAGUE: `before after night tonight season harvest summer winter spring autumn easter carnival holiday holidays
+        lately recently early late mid middle weekly weekdays weekends few couple while same other per|each_week
+        per|each_year that_day|week|month|year`,
     MORNING: 'morning mornings',
     AFTERNOON: 'afternoon afternoons evening',
     SHIFT: 'shift shifts',
@@ -80,15 +81,17 @@ export const ENGLISH: Record<string, string> = {
     AND: 'and plus',
     OR: 'or',
     AVERAGE: 'average avg mean averaging averaged',
-    MORE: 'more most best highest biggest largest maximum max peak top higher better bigger most_expensive',
-    LESS: 'less least worst lowest smallest minimum min fewest fewer lower worse weakest cheapest',
+    MORE: `more most best highest biggest largest maximum max peak top higher better bigger most_expensive strongest
+        greatest priciest`,
+    LESS: 'less least worst lowest smallest minimum min fewest fewer lower worse weakest cheapest poorest slowest',
     'MORE TEMPERATURE': 'warmest hottest',
     'LESS TEMPERATURE': 'coldest coolest',
     ABOVE: 'above over exceed exceeded more|higher_than',
     BELOW: 'below under less|lower_than',
     THAN: 'than compared',
-    COMPARE: `compare comparison difference versus vs against increase increased decrease decreased change changed rise rose
-        drop dropped go|gone|went_up|down up_or_down`,
+    COMPARE: `compare comparison difference versus vs against increase increased decrease decreased change changed rise
+        rose drop dropped go|gone|went_up|down up_or_down comparing improve improved grow grew fall fell gone_up
+        stack_up`,
     PERDAY: 'daily per|each|a|by_day day_by_day',
     PERMONTH: 'monthly per|each|a|by_month month_by_month',
     'PERPICKUP PICKUP': 'per|each_pickup|delivery|collection',
@@ -97,32 +100,38 @@ export const ENGLISH: Record<string, string> = {
     LITERS: 'liters litres liter litre production volume output yield productive',
     MILK: 'milk',
     'HOWMUCH MILK LITERS': 'how_much_milk',
-    DELIVER: `deliver delivered delivering produce produced producing send sent ship shipped supply supplied collect collected
-        milked pick picked my|the_cows|herd_give|gave|produce|produced`,
+    DELIVER: `deliver delivered delivering produce produced producing send sent ship shipped supply supplied collect
+        collected milked pick picked my|the_cows|herd_give|gave|produce|produced sending supplying hauled haul
+        drop|dropped_off turn|turned|hand|handed_in`,
     SELL: 'sell sold sales',
-    PICKUP: 'pickup pickups delivery deliveries collection collections milking milkings truck tanker reading readings',
+    PICKUP: `pickup pickups delivery deliveries collection collections milking milkings truck tanker reading readings
+        driver hauler shipment shipments load loads`,
     TEMPERATURE: 'temperature temperatures temp temps degree degrees cold how_warm|hot',
     WARM: 'warm hot amber flagged warning warnings alert alerts',
     LIMIT: 'limit high problem problems',
     TANK: 'tank',
     PRICE: 'price prices rate cost',
     PERLITER: 'per|a|each|the_liter|litre',
-    GROSS: 'gross revenue before_deductions|discounts before_the|any_deductions|discounts',
-    NET: 'net take|took_home after_deductions|discounts after_the|all_deductions|discounts left left_over',
-    PAYMENT: `payment payments paycheck paycheque cheque payout deposit deposited receive received earn earned earning make made
-        milk|my_check get|got|getting|be_paid`,
+    GROSS: `gross revenue before_deductions|discounts before_the|any_deductions|discounts grossed before_anything
+        before_anything_was_taken_out|off`,
+    NET: `net take|took_home after_deductions|discounts after_the|all_deductions|discounts left left_over clear cleared
+        netted pocket pocketed bottom_line after_everything`,
+    PAYMENT: `payment payments paycheck paycheque cheque payout deposit deposited receive received earn earned earning
+        make made milk|my_check get|got|getting|be_paid receiving wage wages salary transferred transfer credited
+        proceeds`,
     'LAST PAYMENT': 'last|latest_check',
     'PAYMENT FUTURE': 'owed balance owe|owes_me',
     PAY: 'pay paid paying pays',
     STATEMENT: 'statement statements payslip summary settlement',
-    CLOSED: 'closed close open final',
-    ESTIMATE: 'estimate estimated expected expect forecast projected provisional',
+    CLOSED: 'closed close open final finalised finalized',
+    ESTIMATE: `estimate estimated expected expect forecast projected provisional projection expecting likely on_track
+        if_the_month_ended|closed_today`,
     MONEY: 'money reais value amount worth',
     DISCOUNT: `discount discounts discounted deduction deductions deducted deduct withheld charged charge charges
-        taken|take|took_off|out`,
-    BONUS: 'bonus bonuses premium incentive',
+        taken|take|took_off|out docked dock withhold withholding subtracted held_back came|come_off`,
+    BONUS: 'bonus bonuses premium incentive premiums incentives extra',
     STORE: 'store shop',
-    BUY: 'buy bought purchase purchases purchased shopping',
+    BUY: 'buy bought purchase purchases purchased shopping order orders ordered buying',
     SPEND: 'spend spent spending expense expenses owe did_i_pay have_i_paid',
     ITEM: 'item items product products supplies',
     UNIT: 'bag bags sack sacks kilograms units bottles',
@@ -141,28 +150,37 @@ export const ENGLISH: Record<string, string> = {
     IF: 'if would suppose supposing assuming imagine',
     WHY: 'why because',
     COOPERATIVE: 'cooperative co_op',
-    PERSON: `neighbor neighbour neighbors neighbours brother sister father mother son daughter cousin uncle wife husband he she his her
-        their someone everyone everybody else who others another farmers producers members region john mary`,
-    NOTKEPT:
-        'cow cows herd cattle calf calves heifers beef profit acidity gallons gallon pounds dollar dollars spoiled bank_balance',
-    ELSEWHERE: `weather rain outside joke password phone address cancel delete update ignore how_to how_do|can_i should_i_buy|sell|do
-        advice recommend ideal`,
+    PERSON: `neighbor neighbour neighbors neighbours brother sister father mother son daughter cousin uncle wife husband
+        he she his her their someone everyone everybody else who others another farmers producers members region john
+        mary partner employee worker colleague anyone anybody somebody did|does_my_friend`,
+    NOTKEPT: `cow cows herd cattle calf calves heifers beef profit acidity gallons gallon pounds dollar dollars spoiled
+        bank_balance`,
+    ELSEWHERE: `weather rain outside joke password phone address cancel delete update ignore how_to how_do|can_i
+        should_i_buy|sell|do advice recommend ideal`,
 };
 
 export const ENGLISH_CHATTER = `
-    the a an of in on at for from by with about as into during within that it its there here i im ive id me my mine we our us you your they them
-    what whats how hows is are was were am be been being do does did done have has had get got getting can could should may_i
-    would_like|you i_would like want wanted need know tell show give let lets see look looking check find say remind list help wondering wonder
-    know|see|check|me|wondering|wonder_if if_possible if_you_can or_not not_sure dont cant remember forgot curious question quick quickly
-    hi hello hey good good_morning|afternoon|evening|day please pls plz thanks thank thx cheers sorry ok okay so well just um uh oh yes
-    mate buddy friend sir dear assistant app kindly again also too very really exactly exact roughly approximately actually already yet still then right
-    totals overall altogether all whole entire full sum combined together both any anything some much many each every up out off down
-    come came coming go went doing bring brought add end_up ended_up put take took reach reached recorded record records logged registered shown listed used
-    issued issue status fiscal details breakdown break itemise itemize figure figures farm dairy bank account accountant back_in|on thing things enough fine
-    over_the to|at|from_the_cooperative|coop to|at|from_the_co_op purposes report unit
-    able possible available confirm provide pull fetch display read explain calculate work figure_out summarize summarise
+    the a an of in on at for from by with about as into during within that it its there here i im ive id me my mine we
+    our us you your they them what whats how hows is are was were am be been being do does did done have has had get
+    got getting can could should may_i would_like|you i_would like want wanted need know tell show give let lets see
+    look looking check find say remind list help wondering wonder know|see|check|me|wondering|wonder_if if_possible
+    if_you_can or_not not_sure dont cant remember forgot curious question quick quickly hi hello hey good
+    good_morning|afternoon|evening|day please pls plz thanks thank thx cheers sorry ok okay so well just um uh oh yes
+    mate buddy friend sir dear assistant app kindly again also too very really exactly exact roughly approximately
+    actually already yet still then right totals overall altogether all whole entire full sum combined together both
+    any anything some much many each every up out off down come came coming go went doing bring brought add end_up
+    ended_up put take took reach reached recorded record records logged registered shown listed used issued issue
+    status fiscal details breakdown break itemise itemize figure figures farm dairy bank account accountant back_in|on
+    thing things enough fine over_the to|at|from_the_cooperative|coop to|at|from_the_co_op purposes report unit able
+    possible available confirm provide pull fetch display read explain calculate work figure_out summarize summarise
     appreciate appreciated greetings howdy hiya pal folks guys anyway basically precisely around approx ballpark basis
-    alright great nice bad wrong happen happened manage managed hit stand standing sitting run running turn turned land landed
-    arrive arrived applied apply offered measured weighed raw fresh worked per theres youre
-    info information data history result results overview grand cumulative accumulated regarding concerning related bill tab line lines
-    hand handed u r ur ya gimme wanna lemme`;
+    alright great nice bad wrong happen happened manage managed hit stand standing sitting run running turn turned
+    land landed arrive arrived applied apply offered measured weighed raw fresh worked per theres youre info
+    information data history result results overview grand cumulative accumulated regarding concerning related bill
+    tab line lines hand handed u r ur ya gimme wanna lemme idea mind telling showing giving checking
+    asking ask hoping hope trying try keen sure certain recall think guess actual specific specifically
+    particular single complete kind gave given gone goes seen saw
+    looks shaping shape_up adds added amounted totaled totalled tally measure reported posted entered
+    showed shows says said according own myself ours place property operation
+    one_more_thing|question by_the_way btw lol hmm huh yo sup wow awesome perfect lovely brilliant goodbye bye
+    excuse pardon bother`;

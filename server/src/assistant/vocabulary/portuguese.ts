@@ -5,8 +5,8 @@
 export const PORTUGUESE: Record<string, string> = {
     TODAY: 'hoje dia_de_hoje',
     YESTERDAY: 'ontem dia_de_ontem',
-    '2 DAYS AGO':
-        'anteontem antiontem antonte antontem anteonte antionte antesdeontem antes_de_ontem ante|antes|anti_ontem',
+    '2 DAYS AGO': `anteontem antiontem antonte antontem anteonte antionte antesdeontem antes_de_ontem
+        ante|antes|anti_ontem`,
     '3 DAYS AGO': `trasantontem trasanteontem tresantontem tresantonte trasantonte transantontem ternantonte
         antes_de_anteontem tras_anteontem|antontem`,
     TOMORROW: 'amanha',
@@ -56,17 +56,17 @@ export const PORTUGUESE: Record<string, string> = {
     BIMESTER: 'bimestre',
     QUARTER: 'trimestre',
     SEMESTER: 'semestre',
-    YEAR: 'ano anual',
+    YEAR: 'ano anual ano_base',
     YEARS: 'anos',
     'THE WEEK': 'na|da_semana',
-    'THE MONTH': 'no|do_mes',
+    'THE MONTH': 'no|do_mes mes_que_estamos|tamo|corre mes_em_que_estamos mes_que_ta|esta_correndo',
     'THE YEAR': 'no|do_ano',
-    THIS: 'este esse essa neste nesse nesta nessa deste desse desta dessa',
+    THIS: 'este esse essa neste nesse nesta nessa deste desse desta dessa presente',
     'THIS WEEK': 'esta_semana',
     'TODAY MORNING': 'esta|essa|nesta|nessa|desta|dessa_manha agora_cedo agora_de|pela_manha',
     'TODAY AFTERNOON': 'esta|essa|nesta|nessa|desta|dessa_tarde agora_a|de_tarde',
     NOW: 'agora atual atualmente corrente vigente no|nesse|neste_momento hoje_em_dia em_curso|andamento',
-    PAST: 'passado passada anterior que_passou|acabou|terminou',
+    PAST: 'passado passada anterior que_passou|acabou|terminou que_se_passou findo que_passo',
     PAST2: 'retrasado retrasada',
     LAST: 'ultimo ultima derradeiro derradeira recente mais_recente|nova|novo',
     LASTS: 'ultimos ultimas recentes mais_recentes',
@@ -80,24 +80,28 @@ export const PORTUGUESE: Record<string, string> = {
     UNTIL: 'ate',
     TO: 'a ao',
     BETWEEN: 'entre',
-    SOFAR: 'ate_agora|hoje|aqui ate_o_momento ate_o_dia_de_hoje por_enquanto pra|para_ca em_diante parcial',
+    SOFAR: `ate_agora|hoje|aqui ate_o_momento ate_o_dia_de_hoje por_enquanto pra|para_ca em_diante ate_entao
+        ate_esse|este_momento ate_o_presente_momento ate_a_data_de_hoje`,
     START: 'comeco inicio principio',
     END: 'fim final',
     'SAME MONTH': 'mesmo_mes',
     EVER: 'desde_sempre todos_os_tempos na|da_vida da_historia desde_que_entrei|comecei',
     SOMETIME: 'periodo vez intervalo ocasiao',
-    VAGUE: `antes depois apos seguinte penultimo penultima antepenultimo vespera meados meio noite madrugada safra entressafra
-        seca aguas inverno verao outono primavera pascoa carnaval quaresma feriado feriados festa aniversario epoca
-        temporada aquele aquela naquele naquela daquele daquela outro outra esses nesses desses estes ultimamente
-        recentemente antigamente proximos proximas semanal quinzenal uteis util santa sabados domingos segundas tercas
-        quartas quintas sextas decada seculo mesmo_dia|periodo mesma_semana por|cada|toda_semana por|cada_ano por_hora`,
-    MORNING: 'manha manhas cedo cedinho manhazinha matutino matutina matinal primeira_ordenha primeiro_turno',
-    AFTERNOON: 'tarde tardes tardinha tardezinha vespertino vespertina segunda_ordenha|coleta segundo_turno',
+    VAGUE: `antes depois apos seguinte penultimo penultima antepenultimo vespera meados meio noite madrugada safra
+        entressafra seca aguas inverno verao outono primavera pascoa carnaval quaresma feriado feriados festa
+        aniversario epoca temporada aquele aquela naquele naquela daquele daquela outro outra esses nesses desses estes
+        ultimamente recentemente antigamente proximos proximas semanal quinzenal uteis util santa sabados domingos
+        segundas tercas quartas quintas sextas decada seculo mesmo_dia|periodo mesma_semana por|cada|toda_semana
+        por|cada_ano por_hora`,
+    MORNING: `manha manhas cedo cedinho manhazinha matutino matutina matinal primeira_ordenha primeiro_turno amanhecer
+        antes_do_almoco primeira_tirada`,
+    AFTERNOON: `tarde tardes tardinha tardezinha vespertino vespertina segunda_ordenha|coleta segundo_turno entardecer
+        depois_do_almoco segunda_tirada fim|final_da|de_tarde`,
     SHIFT: 'turno turnos cada|por_ordenha',
 
     'HOWMUCH MONEY': 'quanto_vale|valeu',
-    HOWMUCH: 'total quanto quanta que|qual_tanto quantia',
-    HOWMANY: 'quantos quantas quantidade',
+    HOWMUCH: 'total quanto que|qual_tanto quantia',
+    HOWMANY: 'quantos quantas quantidade quantos|quantas_1000 quanta',
     WHICH: 'qual quais',
     'WHICH MONTH': 'que_mes',
     WHEN: 'quando data datas',
@@ -107,77 +111,100 @@ export const PORTUGUESE: Record<string, string> = {
     AND: 'e',
     OR: 'ou',
     AVERAGE: 'media medio medias',
-    MORE: 'mais maior melhor maximo maxima pico mais_alto|alta|caro|cara|forte',
-    'MORE EVER': 'recorde',
-    LESS: 'menos menor pior minimo minima mais_baixo|baixa|barato|barata|fraco|fraca|ruim',
+    MORE: `mais maior melhor maximo maxima pico mais_alto|alta|caro|cara|forte auge mais_gordo|pesado|elevada|elevado
+        campeao`,
+    'MORE EVER': 'recorde record',
+    LESS: 'menos menor pior minimo minima mais_baixo|baixa|barato|barata|fraco|fraca|ruim mais_magro|pouco',
     'MORE TEMPERATURE': 'mais_quente mais_esquentou esquentou_mais',
     'LESS TEMPERATURE': 'mais_frio|fria|gelado|gelada',
     ABOVE: 'acima mais_de superior_a passou|passei|passaram|passando_de|dos|do ultrapassar*',
     BELOW: 'abaixo menos_de inferior_a',
-    THAN: 'do_que em_relacao comparado comparada',
-    'COMPARE THAN':
-        'mais|menos|maior|menor|melhor|pior_que mais|menos_leite|litros_que mais_ou_menos_que mais_ou_menos_do|leite_que',
-    COMPARE: `comparar* comparacao comparativo diferenca versus vs x contra aumentar* aumento diminuiu diminui diminuiram
-        subir* baixou abaixou melhorar* piorar* crescer* variacao variou mudou queda a_mais|menos`,
+    THAN: 'do_que em_relacao comparado comparada perto_do|de frente_a|ao em_comparacao',
+    'COMPARE THAN': `mais|menos|maior|menor|melhor|pior_que mais|menos_leite|litros_que mais_ou_menos_que
+        mais_ou_menos_do|leite_que`,
+    COMPARE: `comparar* comparacao comparativo diferenca versus vs x contra aumentar* aumento diminuiu diminui
+        diminuiram subir* baixou abaixou melhorar* piorar* crescer* variacao variou mudou queda a_mais|menos desceu
+        descer reduziu reducao evoluiu evolucao crescimento superou igual empatou`,
     FELL: 'caiu cairam caindo',
     PERDAY: 'diaria diario diariamente por|cada_dia dia_a|por_dia',
     PERMONTH: 'mensal mensalmente por|cada_mes mes_a|por_mes',
     'PERPICKUP PICKUP': 'por|cada_coleta|entrega',
     TIMES: 'vezes',
 
-    LITERS: 'litros litro litragem producao volume produtivo',
+    LITERS: 'litros litro litragem producao volume produtivo produtividade fornecimento',
     MILK: 'leite leitinho',
     'MILK LITERS': 'quanto_leite de_leite',
-    DELIVER: `entregar* entregue entregues tirar* mandei mandamos mandou mandado mandados mandando puxar* produzir* coletar* recolher* enviei
-        enviamos enviado enviados ordenhar* fornecer* botar* colocar* levou levaram levei levado buscou buscaram pegou
-        pegaram carregou carregaram medir* captado captados to|tou|ta|tava|estou|tamo|estamos|ando|venho_tirando mandemo pus`,
-    SELL: 'vender* venda vendas render* fiz fizemos apurar*',
+    DELIVER: `entregar* entregue entregues tirar* mandei mandamos mandou mandado mandados mandando puxar* produzir*
+        coletar* recolher* enviei enviamos enviado enviados ordenhar* fornecer* botar* colocar* levou levaram levei
+        levado buscou buscaram pegou pegaram carregou carregaram medir* captado captados
+        to|tou|ta|tava|estou|tamo|estamos|ando|venho_tirando mandemo pus enviou enviaram enviando mandaram mandada
+        carregado carregados carreguei captou captaram apanhou apanharam apanhado despachei despachado transportado
+        transportados levados levamos pesou pesaram retirar* juntei`,
+    SELL: 'vender* venda vendas render* fiz fizemos apurar* gerou gerei arrecadei',
     'FUTURE SELL': 'vou_tirar|pegar',
-    PICKUP: `coleta coletas entrega entregas ordenha ordenhas tirada tiradas recolha medicao medicoes leitura leituras caminhao
-        leiteiro freteiro carreteiro motorista transportador puxada viagem viagens remessa`,
-    TEMPERATURE: 'temperatura temperaturas temp grau graus celsius termometro resfriado gelou resfriou gelando',
-    WARM: `quente quentes esquentar* morno aquecer* amarelo alerta alertas aviso avisos`,
+    PICKUP: `coleta coletas entrega entregas ordenha ordenhas tirada tiradas recolha medicao medicoes leitura leituras
+        caminhao leiteiro freteiro carreteiro motorista transportador puxada viagem viagens remessa tanqueiro
+        caminhoneiro coletor carro carreta regua carga cargas recolhimento recolhas captacao lancamento lancamentos
+        pesagem tiragem`,
+    TEMPERATURE: `temperatura temperaturas temp grau graus celsius termometro resfriado gelou resfriou gelando
+        resfriador resfriamento refrigeracao graduacao resfriando`,
+    WARM: 'quente quentes esquentar* morno aquecer* amarelo alerta alertas aviso avisos morna laranja',
     'TEMPERATURE WARM': 'temperatura|temperaturas_alta|altas|elevada|ruim fora|passou|acima_da_temperatura',
     COLD: 'gelado frio',
-    LIMIT: 'limite permitido ideal padrao normal recomendado alta alto problema problemas fora_do_padrao|limite|normal|ideal',
-    TANK: 'tanque resfriador',
-    PRICE: `preco precos cotacao custar* unitario a_como a_quanto quanto_ta|esta|anda_o_leite
-        quanto_que_ta|esta_o_leite pagando|valendo_o|no|pelo_leite`,
+    LIMIT: `limite permitido ideal padrao normal recomendado alta alto problema problemas
+        fora_do_padrao|limite|normal|ideal aceitavel adequado adequada elevada elevado anormal`,
+    TANK: 'tanque',
+    PRICE: `preco precos cotacao custar* unitario a_como a_quanto quanto_ta|esta|anda_o_leite quanto_que_ta|esta_o_leite
+        pagando|valendo_o|no|pelo_leite tabela preco|valor_base cotado`,
     PERLITER: 'o|do|no|por|pelo|cada|meu|ao|um_litro o|do|no|por|pelo|cada|meu|um_litro_de_leite',
     GROSS: `bruto bruta brutos faturar* faturamento sem_desconto|descontos|descontar sem_os|o_descontos|desconto
-        antes_de|do|dos_desconto|descontos|descontar antes_de_tirar_os_descontos`,
+        antes_de|do|dos_desconto|descontos|descontar antes_de_tirar_os_descontos valor_cheio sem_tirar
+        sem_tirar_os|o_descontos|desconto sem_nenhum_desconto antes_de_tirar antes_de_qualquer_desconto
+        antes_das_deducoes sem_contar_os_descontos sem_as_deducoes`,
     NET: `liquido liquida liquidos limpo limpinho livre sobrar* no_bolso na_mao valor_final
-        depois_de|do|dos_desconto|descontos|descontar|descontado com|tirando|apos|fora|menos|descontando_os_descontos|desconto
-        ja_descontado|descontando ja_com_desconto descontando|descontado|tirando_tudo com|contando|somando_a|o_bonificacao|bonus`,
+        depois_de|do|dos_desconto|descontos|descontar|descontado
+        com|tirando|apos|fora|menos|descontando_os_descontos|desconto ja_descontado|descontando ja_com_desconto
+        descontando|descontado|tirando_tudo com|contando|somando_a|o_bonificacao|bonus sobras limpos livres liquidez
+        pra|para_o_bolso pro_bolso no_meu_bolso depois_de_tudo depois_de_todos_os_descontos depois_de_tirar_os_descontos
+        com_todos_os_descontos tirando|descontando_todos_os_descontos apos|tirando_descontos depois_das_deducoes
+        apos|tirando_as_deducoes tudo_descontado descontados_os_descontos`,
     PAYMENT: `pagamento pagamentos cheque cheques acerto acertos salario deposito pix ordenado receber* recebimento
-        recebimentos ganhar* ganhos depositar* cair cai entrou entrar entra acertar* creditado`,
-    'PAYMENT FUTURE':
-        'saldo a|pra|para|por_receber receberei recebo em_haver devo_receber|ganhar quanto|eu_devo_receber|ganhar me_deve|devem|devendo ganharei caira pagara pagarao',
+        recebimentos ganhar* ganhos depositar* cair cai entrou entrar entra acertar* creditado embolsar* pingou pingar
+        transferir* transferencia credito creditou creditaram repasse repassar* remuneracao vencimento`,
+    'PAYMENT FUTURE': `saldo a|pra|para|por_receber receberei recebo em_haver devo_receber|ganhar
+        quanto|eu_devo_receber|ganhar me_deve|devem|devendo ganharei caira pagara pagarao`,
     PAY: 'pagar* pagos',
-    STATEMENT:
-        'folha demonstrativo demonstrativos extrato holerite contracheque contra_cheque fechamento resumo recibo',
-    CLOSED: 'fechar* aberto aberta',
-    ESTIMATE: 'estimativa estimado estimada previsao previsto prevista previa projecao provisorio',
-    MONEY: 'reais real dinheiro grana valor valores conto contos pila r$',
+    STATEMENT: `folha demonstrativo demonstrativos extrato holerite contracheque contra_cheque fechamento resumo recibo
+        espelho boletim folhinha`,
+    CLOSED: 'fechar* aberto aberta encerrado encerrou finalizado definitivo',
+    ESTIMATE: `estimativa estimado estimada previsao previsto prevista previa projecao provisorio estima estimar
+        expectativa esperar espero esperado provavel projetado se_o_mes_fechasse|acabasse|terminasse|fechar_hoje|agora
+        se_fechasse|fechar_hoje|agora`,
+    MONEY: 'reais real dinheiro grana valor valores conto contos pila r$ centavos dindin bufunfa trocado mangos',
     DISCOUNT: `desconto descontos descontar* deducao deducoes deduzir* abater* abatimento abatimentos tiraram retido
-        retiveram retencao retencoes cobrar* cobranca comeram cortaram`,
-    BONUS: `bonificacao bonificacoes bonus premio premios premiacao gratificacao adicional incentivo acrescimo acrescimos
-        bonificar*`,
-    STORE: 'loja lojinha agropecuaria armazem mercado mercadinho supermercado balcao agroloja farmacia farmacia|loja|casa_veterinaria',
-    BUY: 'comprar* compras peguei pegamos adquiri fiado',
-    SPEND: 'gastar* gastos despesa despesas paguei pagamos devendo divida debito quanto|eu_devo',
-    ITEM: 'item itens produto produtos mercadoria mercadorias insumo insumos',
+        retiveram retencao retencoes cobrar* cobranca comeram cortaram segurou seguraram reteve retidos retida comeu
+        debitado debitaram debitou subtraido encargos mordida perdi_em|de|com_desconto|descontos cooperativa_me_tirou
+        tirou|tirado_do|da_meu|minha_pagamento|cheque|acerto|folha`,
+    BONUS: `bonificacao bonificacoes bonus premio premios premiacao gratificacao adicional incentivo acrescimo
+        acrescimos bonificar* bonificado agio incentivos adicionais extra`,
+    STORE: `loja lojinha agropecuaria armazem mercado mercadinho supermercado balcao agroloja farmacia
+        farmacia|loja|casa_veterinaria lojas almoxarifado cooperloja`,
+    BUY: 'comprar* compras peguei pegamos adquiri fiado pendurei pendurado adquiridos adquirido comprinha comprinhas',
+    SPEND: `gastar* gastos despesa despesas paguei pagamos devendo divida debito quanto|eu_devo deixei torrei
+        desembolsei investi consumi consumo custos despesinha`,
+    ITEM: 'item itens produto produtos mercadoria mercadorias insumo insumos material materiais artigo artigos',
     UNIT: `saco sacos saca sacas sc quilo quilos kg kilo kilos unidade unidades dose doses frasco frascos galao galoes
-        caixa caixas fardo fardos rolo rolos pacote pacotes tonelada toneladas`,
-    INVOICE: 'nota notas notinha nf nfs nfe nfes nf_e danfe',
+        caixa caixas fardo fardos rolo rolos pacote pacotes tonelada toneladas sacaria bombona bombonas vidro vidros
+        lata latas tubo tubos par pares metro metros`,
+    INVOICE: 'nota notas notinha nf nfs nfe nfes nf_e danfe notinhas fatura faturas documento_fiscal',
     ISSUED: 'emiti emitimos emitida|emitidas_por_mim',
     CANCELLED: 'cancelada canceladas cancelado cancelaram cancelou',
     REJECTED: 'rejeitada rejeitadas recusada recusadas',
     PENDING: 'pendente pendentes',
-    AUTHORISED: 'autorizada autorizadas aprovada aprovadas',
+    AUTHORISED: 'autorizada autorizadas aprovada aprovadas autorizado autorizaram autorizou valida validas',
     INCOME: 'renda rendimento rendimentos receita',
-    'INCOME TAXRETURN':
-        'informe irpf leao declaracao declarar imposto_de_renda declarar_o|no_imposto pro_imposto para_o_imposto declaracao_de|do_imposto o|do|pro|no|meu|de_ir',
+    'INCOME TAXRETURN': `informe irpf leao declaracao declarar imposto_de_renda declarar_o|no_imposto pro_imposto
+        para_o_imposto declaracao_de|do_imposto ir receita_federal imposto_renda`,
     FUTURE: 'vou vai vao vem irei ira deve_dar|vir|ser|cair|ficar',
 
     NOT: 'nao sem nunca faltou falhou falharam',
@@ -186,95 +213,125 @@ export const PORTUGUESE: Record<string, string> = {
         sobraria renderia digamos deveria`,
     WHY: 'porque por_que motivo',
     COOPERATIVE: 'cooperativa coop laticinio',
-    PERSON: `vizinho vizinha vizinhos irmao irma pai mae filho filha filhos primo prima tio tia cunhado cunhada sogro sogra genro nora
-        marido esposa mulher socio sobrinho neto avo ele ela dele dela deles fulano alguem quem outros outras produtores
-        cooperados associados regiao ranking cpf cnpj todo_mundo outro|do_produtor|cooperado|associado outra_fazenda|pessoa
-        o|do|meu_compadre a|da_comadre do_meu_amigo|patrao joao jose ze maria mario marcio marcos julio julia junior antonio
-        pedro paulo carlos ana chico tiao sebastiao francisco luiz manoel marta natalia o|do_marco de_todos
+    PERSON: `vizinho vizinha vizinhos irmao irma pai mae filho filha filhos primo prima tio tia cunhado cunhada sogro
+        sogra genro nora marido esposa mulher socio sobrinho neto avo ele ela dele dela deles fulano alguem quem outros
+        outras produtores cooperados associados regiao ranking cpf cnpj todo_mundo outro|do_produtor|cooperado|associado
+        outra_fazenda|pessoa o|do|meu_compadre a|da_comadre do_meu_amigo|patrao joao jose ze maria mario marcio marcos
+        julio julia junior antonio pedro paulo carlos ana chico tiao sebastiao francisco luiz manoel marta natalia
+        o|do_marco de_todos
         amigo|amiga|patrao|parceiro|companheiro|pessoal|voce_entregou|tirou|produziu|recebeu|ganhou|gastou|comprou|ganha
-        entregou|tirou|produziu|recebeu|ganhou|gastou|comprou_o|meu|minha_amigo|amiga|patrao|parceiro|pessoal`,
-    NOTKEPT: `vaca vacas rebanho gado boi bois novilha novilhas bezerro bezerros bezerra bezerras animais cabeca cabecas arroba
-        pasto hectare hectares acidez crioscopia lucro lucrei prejuizo descartado descarte azedo azedou perdi
-        condenado dolar dolares euro euros cabra saldo|tenho_no|do_banco saldo_bancario conta_corrente|bancaria poupanca cepea conseleite`,
-    ELSEWHERE: `tempo clima chuva chover* calor futebol jogo piada senha telefone endereco emitir emite cancelar cancela apagar* excluir
-        mudar muda alterar* trocar* corrigir cadastrar* registra registre anota lanca ignore ignora comprar vender significa dica conselho recomenda
-        vale_a_pena como_aumentar|melhorar|diminuir|funciona|faco|baixar|baixo|aumento|melhoro
-        a_temperatura_ideal|certa|correta|recomendada|permitida`,
+        entregou|tirou|produziu|recebeu|ganhou|gastou|comprou_o|meu|minha_amigo|amiga|patrao|parceiro|pessoal vizinhas
+        sobrinha neta patroa funcionario empregado peao vaqueiro caseiro retireiro meeiro arrendatario colega colegas
+        concorrente fazendeiros municipio`,
+    NOTKEPT: `vaca vacas rebanho gado boi bois novilha novilhas bezerro bezerros bezerra bezerras animais cabeca cabecas
+        arroba pasto hectare hectares acidez crioscopia lucro lucrei prejuizo descartado descarte azedo azedou perdi
+        condenado dolar dolares euro euros cabra saldo|tenho_no|do_banco saldo_bancario conta_corrente|bancaria poupanca
+        cepea conseleite vaquinha vaquinhas touro ovelha porco galinha ovos devolvido devolvidos descartados descartei
+        derramei capacidade cabe cabem`,
+    ELSEWHERE: `tempo clima chuva chover* calor futebol jogo piada senha telefone endereco emitir emite cancelar cancela
+        apagar* excluir mudar muda alterar* trocar* corrigir cadastrar* registra registre anota lanca ignore ignora
+        comprar vender significa dica conselho recomenda vale_a_pena
+        como_aumentar|melhorar|diminuir|funciona|faco|baixar|baixo|aumento|melhoro
+        qual|e_a_temperatura_ideal|certa|correta|recomendada|permitida`,
+
+    'HOWMUCH SOFAR': 'parcial acumulado',
+
+    'HOWMANY DAYS': 'quanto_dia|dias',
+
+    'TO PAST': 'o|no|do|pro_passado|anterior na|da|pra_passada|anterior',
 };
 
 /** Words that change nothing in what is asked. */
 export const PORTUGUESE_CHATTER = `
-    o os as um uma uns umas de do da dos das em no na nos nas num numa por pelo pela pelos pelas para pra pro pras pros com aos que
-    eu me mim meu minha meus minhas nosso nossa nossos nossas nois gente comigo voce voces tu te ti lhe seu sua senhor senhora eles
-    oi ola opa alo ei eai e_ai ae oh ow ah eh ue uai so bah tche oxe oxente eita vixe ne hein ein hum po poxa pois salve viu
-    bom_dia boa_tarde boa_noite bom boa bem beleza joia tranquilo certo certinho direito direitinho ok sim ta tava to tou tao tamo
-    como como_vai como_vao vai_bem favor porfavor gentileza obrigado obrigada brigado brigada grato grata valeu agradeco abraco tchau ate_mais|logo
-    desculpa desculpe licenca deus abencoe amigo amiga amigao moco moca companheiro parceiro camarada compadre cumpadi patrao chefe
-    mestre doutor rapaz cara mano querida querido pessoal assistente robo app aplicativo sistema celular tela meu_filho_me minha_filha_me
-    ser sou somos sao era eram foi foram fui sera seria sendo sido seja estar esta estou estao estamos estava estavam esteve
-    ter tem tenho temos tinha teve tive tivemos tiveram houve havia existe dar deu deram dando dao dado dei
-    ficar* vir veio vieram vindo indo ir sair saiu sai sairam saindo chegar* passar* andar* fazer fez fizeram feito feita feitas feitos
-    querer quero queria quer gostaria poder pode podia poderia posso precisar* conseguir* consegue consigo saber sabe sei devo deve
-    dizer diz diga disse falar* contar* contas informar informa me_informe informacao informacoes mostrar* ver ve veja vejo vi olhar* conferir confere confira
-    confirmar* verificar* consultar* checar* explicar* lembrar* esqueci ajudar* perguntar* pedir* responder* listar* detalhar*
-    detalhes calcular* somar* juntar* junto juntos totalizar* acumular* manda mande mandar envia traz traga busca pega puxa_ai|pra levar
-    baixar achar* constar* aparecer* marcou marcaram marcado marcando marca registrado registrada registrados registradas registrou
-    registraram registro registros lancado lancada lancados lancaram anotado anotaram anotou bateu atingiu usado usou usaram aplicado aplicados
-    emitida emitidas emitido emitiu emitiram emissao gerada fiscal fiscais eletronica situacao status referente referentes relativo sobre respeito
+    o os as um uma uns umas de do da dos das em no na nos nas num numa por pelo pela pelos pelas para pra pro pras
+    pros com aos que eu me mim meu minha meus minhas nosso nossa nossos nossas nois gente comigo voce voces tu te ti
+    lhe seu sua senhor senhora eles oi ola opa alo ei eai e_ai ae oh ow ah eh ue uai so bah tche oxe oxente eita vixe
+    ne hein ein hum po poxa pois salve viu bom_dia boa_tarde boa_noite bom boa bem beleza joia tranquilo certo
+    certinho direito direitinho ok sim ta tava to tou tao tamo como como_vai como_vao vai_bem favor porfavor gentileza
+    obrigado obrigada brigado brigada grato grata valeu agradeco abraco tchau ate_mais|logo desculpa desculpe licenca
+    deus abencoe amigo amiga amigao moco moca companheiro parceiro camarada compadre cumpadi patrao chefe mestre
+    doutor rapaz cara mano querida querido pessoal assistente robo app aplicativo sistema celular tela meu_filho_me
+    minha_filha_me ser sou somos sao era eram foi foram fui sera seria sendo sido seja estar esta estou estao estamos
+    estava estavam esteve ter tem tenho temos tinha teve tive tivemos tiveram houve havia existe dar deu deram dando
+    dao dado dei ficar* vir veio vieram vindo indo sair saiu sai sairam saindo chegar* passar* andar* fazer fez
+    fizeram feito feita feitas feitos querer quero queria quer gostaria poder pode podia poderia posso precisar*
+    conseguir* consegue consigo saber sabe sei devo deve dizer diz diga disse falar* contar* contas informar informa
+    me_informe informacao informacoes mostrar* ver ve veja vejo vi olhar* conferir confere confira confirmar*
+    verificar* consultar* checar* explicar* lembrar* esqueci ajudar* perguntar* pedir* responder* listar* detalhar*
+    detalhes calcular* somar* juntar* junto juntos totalizar* acumular* manda mande mandar envia traz traga busca pega
+    puxa_ai|pra levar baixar achar* constar* aparecer* marcou marcaram marcado marcando marca registrado registrada
+    registrados registradas registrou registraram registro registros lancado lancada lancados lancaram anotado
+    anotaram anotou bateu atingiu usado usou usaram aplicado aplicados emitida emitidas emitido emitiu emitiram
+    emissao gerada fiscal fiscais eletronica situacao status referente referentes relativo sobre respeito
     saber|ver|ve|veja|sabe|diz|diga|dizer|fala|falar|confere|conferir|olha|verifica|verificar|confirma|confirmar|ai|mim_se
-    se_puder|possivel se_faz_favor se_for_possivel se_voce_puder se_nao_for_incomodo faz_favor faz_o|um_favor faz_a|as_conta|contas|soma
-    nao_sei|lembro|entendi|achei|vi|anotei|consigo|consegui|recordo nao_me_lembro|recordo nao_to|estou ou_nao por_acaso
-    mais_ou_menos mais_uma_coisa|pergunta|vez|duvida outra_coisa|pergunta|duvida ideia nocao de_novo no_fim|final_das_contas
-    ai aqui ali la ca ja ainda entao mas tambem mesmo afinal enfim assim apenas somente exatamente exato exata realmente aproximadamente
-    cerca tipo rapidinho rapido urgente logo novamente durante dentro ao_longo ao_todo isso isto disso tal coisa coisas coisinha trem
-    duvida curiosidade total totais tudo todo toda todos todas inteiro inteira completo completa geral tanto muito muita pouco algum alguma alguns algumas algo
-    nada nenhum nenhuma cada cade banco contador contadora gerente fazenda sitio roca propriedade chacara casa curral
-    as|nas|das_2_ordenhas|coletas|entregas os|nos|dos_2_turnos na|pra|para|pela_cooperativa|coop para|com_a_cooperativa pro|no_laticinio
-    minhas|as_vacas_deram|produziram|renderam de_todos_os valendo vamos bora kk rs haha daqui dai disso nisso
-    le ler leia repete repetir descobrir procura procurar* acompanhar entender entendi conhecer ouvir escuta escute
-    avisa avisar apresentar* exibir indica indicar apontar* computado contabilizado contabilizaram apurado
-    alcancar* resultar* resultado obtive obtido realizado realizada realizadas efetuado efetuada efetuadas ocorreu aconteceu
-    praticado praticou vigorou definido combinado disponivel liberado liberaram liberou agendado programado marcada
-    correspondente corresponde respectivo relacionado relacionada discriminado especifico especificamente separado separados separa
-    relacao relatorio historico dados montante somatorio somatoria balanco documento comprovante
-    certeza verdade claro obvio sinceramente basicamente precisamente efetivamente praticamente simplesmente unicamente
-    alias inclusive porem alem_disso por_sinal aproveitando acaso sequer talvez tanta bastante demais otimo otima legal bacana
-    perfeito maravilha show top firmeza firme fera campeao guri guria vivente pia home homem menino menina fio fia
-    buenas olar oie epa uia ixi vish credo caramba puxa_vida nossa_senhora ave_maria gracas_a_deus pelo_amor amem
-    prezado prezada caro_assistente atenciosamente agradecido agradecida desde_ja obrigadao perdao incomodar* bondade
-    curioso curiosa preocupado preocupada interessado necessito desejo gostava tiver puder souber possivel capaz jeito
-    tira|tirar_uma_duvida da|dar_uma_olhada|olhadinha|conferida|forca|mao me_diz|fala|diga_uma_coisa de_cabeca na_ponta_do_lapis
-    financeiro escritorio lida retiro estabulo cru refrigerado in_natura`;
+    se_puder|possivel se_faz_favor se_for_possivel se_voce_puder se_nao_for_incomodo faz_favor faz_o|um_favor
+    faz_a|as_conta|contas|soma nao_sei|lembro|entendi|achei|vi|anotei|consigo|consegui|recordo nao_me_lembro|recordo
+    nao_to|estou ou_nao por_acaso mais_ou_menos mais_uma_coisa|pergunta|vez|duvida outra_coisa|pergunta|duvida ideia
+    nocao de_novo no_fim|final_das_contas ai aqui ali la ca ja ainda entao mas tambem mesmo afinal enfim assim apenas
+    somente exatamente exato exata realmente aproximadamente cerca tipo rapidinho rapido urgente logo novamente
+    durante dentro ao_longo ao_todo isso isto disso tal coisa coisas coisinha trem duvida curiosidade total totais
+    tudo todo toda todos todas inteiro inteira completo completa geral tanto muito muita pouco algum alguma alguns
+    algumas algo nada nenhum nenhuma cada cade banco contador contadora gerente fazenda sitio roca propriedade chacara
+    casa curral os|nos|dos_2_turnos na|pra|para|pela_cooperativa|coop para|com_a_cooperativa pro|no_laticinio
+    minhas|as_vacas_deram|produziram|renderam de_todos_os valendo vamos bora kk rs haha daqui dai nisso le ler leia
+    repete repetir descobrir procura procurar* acompanhar entender entendi conhecer ouvir escuta escute avisa avisar
+    apresentar* exibir indica indicar apontar* computado contabilizado contabilizaram apurado alcancar* resultar*
+    resultado obtive obtido realizado realizada realizadas efetuado efetuada efetuadas ocorreu aconteceu praticado
+    praticou vigorou definido combinado disponivel liberado liberaram liberou agendado programado marcada
+    correspondente corresponde respectivo relacionado relacionada discriminado especifico especificamente separado
+    separados separa relacao relatorio historico dados montante somatorio somatoria balanco documento comprovante
+    certeza verdade claro obvio sinceramente basicamente precisamente efetivamente praticamente simplesmente
+    unicamente alias inclusive porem alem_disso por_sinal aproveitando acaso sequer talvez tanta bastante demais otimo
+    otima legal bacana perfeito maravilha show top firmeza firme fera guri guria vivente pia home homem menino menina
+    fio fia buenas olar oie epa uia ixi vish credo caramba puxa_vida nossa_senhora ave_maria gracas_a_deus pelo_amor
+    amem prezado prezada caro_assistente atenciosamente agradecido agradecida desde_ja obrigadao perdao incomodar*
+    bondade curioso curiosa preocupado preocupada interessado necessito desejo gostava tiver puder souber possivel
+    capaz jeito tira|tirar_uma_duvida da|dar_uma_olhada|olhadinha|conferida|forca|mao me_diz|fala|diga_uma_coisa
+    de_cabeca na_ponta_do_lapis financeiro escritorio lida retiro estabulo cru refrigerado in_natura embora
+    no|em_meu_nome na|da_minha_ficha|matricula qualquer certa correto correta corretos parte querendo sabia saberia
+    sabendo dizendo favorzinho porfa olhada conferida rapida rapidamente simples breve resumidamente resume
+    tudo_bem|bom|certo|joia como_voce_vai vamo ir_ver|no|na|ao|la estive estivemos fomos tinham teria havido haver
+    sincero deixa_eu deixa_ver pouquinho bocado tantinho aproximado aproximada redondo por_alto por_cima em_torno
+    por_volta ao_certo na_real de_fato oficial oficialmente conforme de_acordo consta constam anotei anotar guardado
+    salvo informado informada tirar_duvida ajudinha pergunta perguntinha questao assunto caderno caderneta papelzinho
+    planilha controle organizar conferencia apresentado registrar lancou lancadas computados contabilizados contado
+    apontado aferido aferida medidos marcados realizei realizou efetuei efetuou efetuaram efetivado processado
+    concluido concluida obteve atingi atingido bati batemos usada usando utilizado utilizaram considerado considerando
+    considera aplicaram aplicou praticando estabelecido fixado acordado referencia relativa relativos tocante ref
+    acerca perante mediante proprio propria particular individual inteiros inteirinho todinho todinha corrido corridos
+    global consolidado geralzao dona sinha sinho nego vei mermao gentil educado eba oba ihh ih hmm ahn aham uhum
+    pois_e olhe oia espia repara vem_ca tenha bencao fica_com_deus deus_te|lhe_pague abracos beijo agradecemos
+    brigadao calendario as|nas|das_2_ordenhas|coletas|entregas|tiradas`;
 
 /** How words are shortened on a phone, or written as they sound. */
 export const SHORTHAND: Record<string, string> = {
     quanto: 'qto qnto qnt qt qanto cuanto quato qunto',
-    quantos: 'qtos qntos qnts qts',
-    quantas: 'qtas qntas',
+    quantos: 'qtos qntos qnts qts quntos qantos cuantos',
+    quantas: 'qtas qntas quntas',
     quantidade: 'qtd qtde qtdade',
     quando: 'qdo qnd qndo qd',
-    qual: 'ql qau',
+    qual: 'ql qau qal qul',
     que: 'q oq oque ke',
     porque: 'pq',
     litros: 'l lts ltrs ltos',
     litro: 'lt ltr',
-    hoje: 'hj oje hje oji',
+    hoje: 'hj oje hje oji hoj',
     ontem: 'ont onte onti ontm otem',
     amanha: 'amnh',
     manha: 'mnh demanha',
-    tarde: 'trd atarde',
-    mes: 'ms meis mez',
+    tarde: 'trd atarde detarde',
+    mes: 'ms meis mez mss',
     esse: 'ese ece',
     nesse: 'nese',
     mais: 'maiz',
     passado: 'pass psd',
-    ultimo: 'ult',
+    ultimo: 'ult utimo',
     proximo: 'prox',
     pagamento: 'pgto pgt pagto pag pgmt pgmto',
     pago: 'pg',
     desconto: 'desc',
     liquido: 'liq',
-    valor: 'vlr vl',
+    valor: 'vlr vl valo vlor',
     producao: 'prod',
     numero: 'nr nro',
     maxima: 'max',
@@ -283,7 +340,7 @@ export const SHORTHAND: Record<string, string> = {
     de: 'd di',
     com: 'c cm',
     meu: 'mew',
-    minha: 'mha',
+    minha: 'mha miha minh',
     vou: 'vo',
     voce: 'vc vcs ce oce',
     senhor: 'sr',
@@ -295,4 +352,20 @@ export const SHORTHAND: Record<string, string> = {
     favor: 'pf pfv pfvr',
     obrigado: 'obg vlw',
     beleza: 'blz',
+
+    leite: 'lte leit',
+    semana: 'smn',
+    ultima: 'utima',
+    nao: 'naum',
+    many: 'mny',
+    much: 'mch',
+    what: 'wat wht',
+    how: 'hw',
+    last: 'lst',
+    month: 'mth',
+    year: 'yr',
+
+    maior: 'maor',
+    melhor: 'melho',
+    desde: 'desd',
 };
