@@ -23,7 +23,7 @@ function signOfWord(word: string, before: string, lexicon: Lexicon, names: Names
     if (sign === undefined) {
         return (names.has(word) ? '#' : mayBeName ? '#?' : '?') + word;
     }
-    return sign === '' && mayBeName && word.length > 4 && names.isOwn([word]) ? `#${word}` : sign;
+    return ['', 'NOTKEPT'].includes(sign) && mayBeName && word.length > 4 && names.isOwn([word]) ? `#${word}` : sign;
 }
 
 /**

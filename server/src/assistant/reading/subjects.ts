@@ -101,7 +101,7 @@ const statementFigure: Reader = clues => {
         DISCOUNT: 'discounts',
         BONUS: 'bonuses',
     })!;
-    clues.take(subject === 'discounts' ? 'SPEND ITEM WHY' : 'LITERS WHEN');
+    clues.take(subject === 'discounts' || subject === 'bonuses' ? 'SPEND ITEM WHY' : 'LITERS WHEN');
     return {subject, storeOnly: subject === 'discounts' && clues.take('STORE BUY')};
 };
 

@@ -22,6 +22,7 @@ function withSlashedDates(text: string): string {
         .replace(/\b(\d\d?)-(\d\d?)(?= (?:de|of) )|(?<=(?:ber|ary) )(\d\d?)-(\d\d?)\b/g, '$1$3 ate $2$4') // 1-15 de maio
         .replace(/\b([a-z]{3,})[/-](\d\d)\b/g, '$1 20$2') // dez/26
         .replace(/\bon (\d\d?)\/(1[3-9]|[23]\d)\b/g, 'on $2/$1') // on 12/25
+        .replace(/\bq([1-4])\b/g, '$1o quarter')
         .replace(/(\d)(?:st|nd|rd|th|a|ro)\b/g, '$1o');
 }
 

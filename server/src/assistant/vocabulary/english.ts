@@ -157,6 +157,8 @@ export const ENGLISH: Record<string, string> = {
         bank_balance`,
     ELSEWHERE: `weather rain outside joke password phone address cancel delete update ignore how_to how_do|can_i
         should_i_buy|sell|do advice recommend ideal`,
+
+    'BONUS #volume': 'volume_bonus',
 };
 
 export const ENGLISH_CHATTER = `

@@ -239,6 +239,8 @@ export const PORTUGUESE: Record<string, string> = {
     'HOWMANY DAYS': 'quanto_dia|dias',
 
     'TO PAST': 'o|no|do|pro_passado|anterior na|da|pra_passada|anterior',
+
+    'BONUS #volume': 'bonificacao|bonus|premio_de|por|do_volume',
 };
 
 /** Words that change nothing in what is asked. */
@@ -246,11 +248,11 @@ export const PORTUGUESE_CHATTER = `
     o os as um uma uns umas de do da dos das em no na nos nas num numa por pelo pela pelos pelas para pra pro pras
     pros com aos que eu me mim meu minha meus minhas nosso nossa nossos nossas nois gente comigo voce voces tu te ti
     lhe seu sua senhor senhora eles oi ola opa alo ei eai e_ai ae oh ow ah eh ue uai so bah tche oxe oxente eita vixe
-    ne hein ein hum po poxa pois salve viu bom_dia boa_tarde boa_noite bom boa bem beleza joia tranquilo certo
-    certinho direito direitinho ok sim ta tava to tou tao tamo como como_vai como_vao vai_bem favor porfavor gentileza
-    obrigado obrigada brigado brigada grato grata valeu agradeco abraco tchau ate_mais|logo desculpa desculpe licenca
-    deus abencoe amigo amiga amigao moco moca companheiro parceiro camarada compadre cumpadi patrao chefe mestre
-    doutor rapaz cara mano querida querido pessoal assistente robo app aplicativo sistema celular tela meu_filho_me
+    ne hein ein hum poxa pois salve viu bom_dia boa_tarde boa_noite bom boa bem beleza joia tranquilo certo certinho
+    direito direitinho ok sim ta tava to tou tao tamo como como_vai como_vao vai_bem favor porfavor gentileza obrigado
+    obrigada brigado brigada grato grata valeu agradeco abraco tchau ate_mais|logo desculpa desculpe licenca deus
+    abencoe amigo amiga amigao moco moca companheiro parceiro camarada compadre cumpadi patrao chefe mestre doutor
+    rapaz cara mano querida querido pessoal assistente robo app aplicativo sistema celular tela meu_filho_me
     minha_filha_me ser sou somos sao era eram foi foram fui sera seria sendo sido seja estar esta estou estao estamos
     estava estavam esteve ter tem tenho temos tinha teve tive tivemos tiveram houve havia existe dar deu deram dando
     dao dado dei ficar* vir veio vieram vindo indo sair saiu sai sairam saindo chegar* passar* andar* fazer fez
@@ -301,7 +303,7 @@ export const PORTUGUESE_CHATTER = `
     acerca perante mediante proprio propria particular individual inteiros inteirinho todinho todinha corrido corridos
     global consolidado geralzao dona sinha sinho nego vei mermao gentil educado eba oba ihh ih hmm ahn aham uhum
     pois_e olhe oia espia repara vem_ca tenha bencao fica_com_deus deus_te|lhe_pague abracos beijo agradecemos
-    brigadao calendario as|nas|das_2_ordenhas|coletas|entregas|tiradas`;
+    brigadao calendario as|nas|das_2_ordenhas|coletas|entregas|tiradas pras_vacas pro_gado`;
 
 /** How words are shortened on a phone, or written as they sound. */
 export const SHORTHAND: Record<string, string> = {
