@@ -11,8 +11,8 @@ import {findManifest, saveManifest, type Hashes} from '../queries/syncManifests'
 import {clockIn} from '../time';
 import {readParts} from './parts';
 
-/** Of JSON. About 8 KB once gzipped: under two seconds on a weak link, so a cut loses little. */
-const PAGE_CHARACTERS = 40_000;
+/** Of JSON. About 11 KB once gzipped: two seconds on a weak link, so a cut loses little. */
+const PAGE_CHARACTERS = 64_000;
 
 async function differingParts(
     db: Database,
