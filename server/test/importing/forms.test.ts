@@ -83,6 +83,10 @@ const FORMS = {
         written([...TITLES, header, ['-----'], first, ['\f'], ...TITLES, header, ['-----'], ...rows]),
     'captions and subtotals': ([header, ...rows]) =>
         written([header, ...rows.flatMap(row => [[`Produtor: ${row[0]}`], row, [`Subtotal ${row[0]}`, '', '1']])]),
+    "a spreadsheet's subtotals": ([header, ...rows]) =>
+        written([header, ...rows.flatMap(row => [row, [`${row[0]} Total`, '', '', '1']])]),
+    'the total of a column that is not ours': ([header, ...rows]) =>
+        written([['Soma', ...header], ...rows.map(row => ['1,00', ...row]), ['R$ 239,05']]),
     'a total and a footer': rows =>
         written([...rows, ['Total geral', '', '', '5.990,50'], ['3 registros'], ['Gerado pelo sistema']]),
     'ISO dates': dates((day, month, year) => `${year}-${month}-${day}`),
@@ -160,6 +164,32 @@ describe('CSV', () => {
         });
         expect(records).toMatchObject([{label: 'Total Nutrição Animal'}]);
         expect([...notes].join()).toMatch(/^Linhas de total.*a\.csv: 3, 4\.$/);
+    });
+
+    test.each([
+        ['*** TOTAL ***', '1,00'],
+        ['Total deduções', '1,00'],
+        ['Total a receber', '1,00'],
+        ['TOTAL DO PRODUTOR CONCEIÇÃO', '122,50'],
+        ['Soma 11/2026', '122,50'],
+    ])('"%s" of %s is not charged as one more line', async (label, amount) => {
+        const rows = [
+            '10/2026;Frete;9,00',
+            '11/2026;Funrural;112,50',
+            '11/2026;Ração Total;10,00',
+            `11/2026;${label};${amount}`,
+        ];
+        const table = csv('cpf_cnpj;mes;descricao;valor', ...rows.map(row => `${CONCEICAO};${row}`));
+        expect((await check({'a.csv': table})).records.map(record => record.amount)).toEqual([9, 112.5, 10]);
+    });
+
+    test('a row of bare numbers is a total if it adds up, and otherwise a problem', async () => {
+        const pickup = (day, liters) => `${CONCEICAO};0${day}/11/2026;M;${liters}`;
+        const read = (...rows) => check({'a.csv': csv('cpf_cnpj;data;turno;litros', ...rows)});
+        const rows = [pickup(1, '10,1'), pickup(2, '20,2'), ';;;30,3', pickup(3, 5), pickup(4, 6), ';;;11', ';;;41,3'];
+        expect(await read(...rows)).toMatchObject({problems: [], records: {length: 4}});
+        expect((await read(pickup(1, 10), pickup(2, 20), ';;;31')).problems[0]).toMatchObject({line: 4});
+        expect((await read(pickup(1, 10), ';;;10')).problems[0]).toMatchObject({line: 3});
     });
 
     test('rows keep their values and line numbers through a long file with line breaks in its cells', async () => {

@@ -4,7 +4,7 @@ import {locatePdf} from './documents';
 import {Illegible, illegible} from './findings';
 import type {Header} from './headers';
 import {markShownBy, readNumber, withoutUnit, type DecimalMark} from './numbers';
-import {textOf, type Cell, type Sheet} from './sheets';
+import {textOf, type Cell, type Row, type Sheet} from './sheets';
 import {TABLE_FORMS} from './tables';
 import {chooseTaxId, taxIdsFitting} from './taxIds';
 
@@ -26,6 +26,19 @@ export interface CellContext {
 /** Gives the field's value, null for nothing, `UNDECIDED`, or an `Illegible` that says what is wrong. */
 export type CellReader = (cell: Cell) => unknown;
 
+/** The rows below a header, as far as they can be split. The reading proper reports what stops them. */
+export function* lookAhead(sheet: Sheet, header: Header): Generator<Row> {
+    try {
+        for (const row of sheet.rows()) {
+            if (row.line > header.line) {
+                yield row;
+            }
+        }
+    } catch (error) {
+        illegible(error);
+    }
+}
+
 /** The decimal marks that each column of numbers shows beyond doubt, by position. */
 export function marksShownIn(sheet: Sheet, header: Header): Map<number, Set<DecimalMark>> {
     const numeric = header.columns.filter(column => column.form === 'number');
@@ -36,18 +49,13 @@ export function marksShownIn(sheet: Sheet, header: Header): Map<number, Set<Deci
             (cell: Cell) => (typeof cell === 'string' && markShownBy(withoutUnit(textOf(cell), field))) || null,
         ),
     }));
-    try {
-        for (const {line, cells} of sheet.rows()) {
-            for (const {position, seen, shownBy} of marks) {
-                const mark = line > header.line && shownBy(cells[position]);
-                if (mark) {
-                    seen.add(mark);
-                }
+    for (const {cells} of lookAhead(sheet, header)) {
+        for (const {position, seen, shownBy} of marks) {
+            const mark = shownBy(cells[position]);
+            if (mark) {
+                seen.add(mark);
             }
         }
-    } catch (error) {
-        // The reading proper reports it, at its own line.
-        illegible(error);
     }
     return new Map(marks.map(({position, seen}) => [position, seen]));
 }

@@ -1,16 +1,23 @@
 import type {Header} from './headers';
 import {plain, textOf, type Row} from './sheets';
 
-const TOTAL = /^(sub-? ?)?tota(l|is)( geral)?( (d[aeo]s? )?(descontos|produtor|mes|compra))?:?$/;
-const BALANCE = /^(total |valor )?(bruto|liquido)( a (receber|pagar))?:?$/;
+const TOTAL =
+    /^\W*((sub-? ?)?tota(l|is)|soma)( geral)?( (d[aeo]s? )?(descontos|deducoes|debitos|creditos|bonificacoes|produtor|cooperado|mes|compra))?\W*$/;
+const BALANCE = /^\W*((total |valor )?(bruto|liquido)( a (receber|pagar))?|total a (receber|pagar))\W*$/;
 const FOOTER =
     /^\W*((sub-? ?)?tota(l|is)|grand total|soma|media|pag(ina|e)?|emitido|gerado|impresso|fim|\d+ (registros?|linhas?|rows?))\b/;
+/** What a spreadsheet's subtotal command writes after the name of a group. */
+const SUBTOTAL = / (total|soma|resultado)$/;
 /** As above each group of a report: `Produtor: ...`. */
 const CAPTION = /^[a-z/ ]+: /;
 const LONG_NUMBER = /\d{3}\.?\d{3}\.?\d{3}|\/\w{4}-\d\d/;
 
 export function isTotal(label: string): boolean {
     return [TOTAL, BALANCE].some(wording => wording.test(plain(label)));
+}
+
+export function mentionsTotal(label: string): boolean {
+    return /\b((sub)?tota(l|is)|soma)\b/i.test(label);
 }
 
 /** Empty, or a rule drawn with dashes. */
@@ -32,14 +39,17 @@ export function isFooter({cells}: Row, {columns}: Header, taxId?: string): boole
     const nameless = !texts[required[0]!];
     const saysSo = texts.some((text, position) =>
         required.includes(position) && !freeText.includes(position)
-            ? FOOTER.test(text)
-            : (gaps > 0 && TOTAL.test(text)) || (nameless && gaps > 1 && FOOTER.test(text)),
+            ? FOOTER.test(text) || (gaps > 0 && SUBTOTAL.test(text))
+            : (gaps > 0 && TOTAL.test(text)) || (nameless && gaps > 1 && (FOOTER.test(text) || SUBTOTAL.test(text))),
     );
+    const sumsOtherColumns =
+        columns.every(column => !texts[column.position]) &&
+        texts.every(text => /^(r\$)?[\d., -]*$/.test(text) && !LONG_NUMBER.test(text));
     const [first = '', ...rest] = texts;
     const alone =
         !taxId &&
         rest.every(text => !text) &&
         /[a-z]{2}/.test(first) &&
         (CAPTION.test(first) || !LONG_NUMBER.test(first));
-    return saysSo || (alone && (FOOTER.test(first) || !freeText.includes(0)));
+    return saysSo || sumsOtherColumns || (alone && (FOOTER.test(first) || !freeText.includes(0)));
 }

@@ -3,11 +3,12 @@ import {memoize} from '../memoize';
 import type {Assembly} from './assembly';
 import {marksShownIn, UNDECIDED, type CellContext} from './cells';
 import {Illegible, unreadable, type Finding} from './findings';
-import {isBlank, isFooter, isTotal, wordingOf} from './furniture';
+import {isBlank, isFooter, isTotal, mentionsTotal, wordingOf} from './furniture';
 import {asHeader, isNearMiss, mayBeHeader, type Header, type Mapping} from './headers';
 import type {DecimalMark} from './numbers';
 import {rowReader, type RowReader} from './rows';
 import {textOf, type Row, type Sheet} from './sheets';
+import {isUnlabelled} from './totals';
 
 /** What the tables of one import share. */
 export interface Reading {
@@ -39,7 +40,7 @@ function* readTable(context: CellContext, sheet: Sheet, reading: Reading): Gener
     let fullRows = 0;
     let shortRows = 0;
 
-    function findingsOf(row: Row, {header, source, read}: RowReader): Finding[] {
+    function findingsOf(row: Row, {header, source, read, addsUp}: RowReader): Finding[] {
         const result = read(row);
         if (result === UNDECIDED) {
             reading.postponed.push(members => {
@@ -52,12 +53,16 @@ function* readTable(context: CellContext, sheet: Sheet, reading: Reading): Gener
             });
             return [];
         }
-        if (Array.isArray(result)) {
-            return isRecord(row, header, result[0]?.taxId) ? result : [];
-        }
-        if (header.table === 'discounts' && isTotal(result.label as string)) {
+        const isSummary = Array.isArray(result)
+            ? isUnlabelled(row, header) && !isBlank(row) && addsUp(row)
+            : typeof result.label === 'string' &&
+              (isTotal(result.label) || (mentionsTotal(result.label) && addsUp(row)));
+        if (isSummary) {
             passedOver.push(row.line);
             return [];
+        }
+        if (Array.isArray(result)) {
+            return isRecord(row, header, result[0]?.taxId) ? result : [];
         }
         // Row after row of one producer is another table, some of whose columns go by other names.
         if (header.doubt && listed.size === listed.add(result.taxId).size) {

@@ -4,6 +4,7 @@ import {Illegible, problemIn, type FoundProblem, type Source} from './findings';
 import type {Header} from './headers';
 import {printedDecimals} from './numbers';
 import {textOf, type Row, type Sheet} from './sheets';
+import {linesThatAddUp} from './totals';
 
 /** A row's values by field. */
 export type Fields = Record<string, unknown>;
@@ -12,6 +13,7 @@ export interface RowReader {
     header: Header;
     source: Source;
     read(row: Row): Fields | FoundProblem[] | typeof UNDECIDED;
+    addsUp(row: Row): boolean;
 }
 
 /** Whether a separator inside a value has pushed the later cells along. Separators at the very end push nothing. */
@@ -72,5 +74,7 @@ export function rowReader(sheet: Sheet, context: CellContext): RowReader {
         return fields;
     }
 
-    return {header, source, read};
+    let totals: Set<number> | undefined;
+    const addsUp = ({line}: Row): boolean => (totals ??= linesThatAddUp(sheet, header, readers)).has(line);
+    return {header, source, read, addsUp};
 }
