@@ -167,8 +167,8 @@ describe('CSV', () => {
     });
 
     test.each([
-        ['*** TOTAL ***', '1,00'],
-        ['Total deduções', '1,00'],
+        ['*** TOTAL ***', '122,50'],
+        ['Total de bonificações', '0,00'],
         ['Total a receber', '1,00'],
         ['TOTAL DO PRODUTOR CONCEIÇÃO', '122,50'],
         ['Soma 11/2026', '122,50'],
@@ -181,6 +181,17 @@ describe('CSV', () => {
         ];
         const table = csv('cpf_cnpj;mes;descricao;valor', ...rows.map(row => `${CONCEICAO};${row}`));
         expect((await check({'a.csv': table})).records.map(record => record.amount)).toEqual([9, 112.5, 10]);
+    });
+
+    test('totals of deductions and of bonuses are left out, but one that sums nothing is never dropped', async () => {
+        const read = (...rows) =>
+            check({
+                'a.csv': csv('cpf_cnpj;mes;descricao;valor;tipo', ...rows.map(row => `${CONCEICAO};11/2026;${row}`)),
+            });
+        expect(
+            await read('Frete;60', 'Total deduções;60', 'Qualidade;100;B', 'Total de créditos;100', 'Total;40'),
+        ).toMatchObject({problems: [], records: [{amount: 60}, {amount: -100}]});
+        expect((await read('Total de descontos;150')).problems).toMatchObject([{line: 2, column: 'descricao'}]);
     });
 
     test('a row of bare numbers is a total if it adds up, and otherwise a problem', async () => {

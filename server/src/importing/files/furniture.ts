@@ -13,7 +13,11 @@ const CAPTION = /^[a-z/ ]+: /;
 const LONG_NUMBER = /\d{3}\.?\d{3}\.?\d{3}|\/\w{4}-\d\d/;
 
 export function isTotal(label: string): boolean {
-    return [TOTAL, BALANCE].some(wording => wording.test(plain(label)));
+    return TOTAL.test(plain(label));
+}
+
+export function isBalance(label: string): boolean {
+    return BALANCE.test(plain(label));
 }
 
 export function mentionsTotal(label: string): boolean {

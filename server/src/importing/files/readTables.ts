@@ -1,9 +1,10 @@
 import {isDeepStrictEqual} from 'node:util';
 import {memoize} from '../memoize';
+import type {RecordOf} from '../records';
 import type {Assembly} from './assembly';
 import {marksShownIn, UNDECIDED, type CellContext} from './cells';
-import {Illegible, unreadable, type Finding} from './findings';
-import {isBlank, isFooter, isTotal, mentionsTotal, wordingOf} from './furniture';
+import {Illegible, problemIn, unreadable, type Finding} from './findings';
+import {isBalance, isBlank, isFooter, isTotal, mentionsTotal, wordingOf} from './furniture';
 import {asHeader, isNearMiss, mayBeHeader, type Header, type Mapping} from './headers';
 import type {DecimalMark} from './numbers';
 import {rowReader, type RowReader} from './rows';
@@ -40,7 +41,8 @@ function* readTable(context: CellContext, sheet: Sheet, reading: Reading): Gener
     let fullRows = 0;
     let shortRows = 0;
 
-    function findingsOf(row: Row, {header, source, read, addsUp}: RowReader): Finding[] {
+    function findingsOf(row: Row, current: RowReader): Finding[] {
+        const {header, source, read, addsUp} = current;
         const result = read(row);
         if (result === UNDECIDED) {
             reading.postponed.push(members => {
@@ -53,16 +55,20 @@ function* readTable(context: CellContext, sheet: Sheet, reading: Reading): Gener
             });
             return [];
         }
-        const isSummary = Array.isArray(result)
-            ? isUnlabelled(row, header) && !isBlank(row) && addsUp(row)
-            : typeof result.label === 'string' &&
-              (isTotal(result.label) || (mentionsTotal(result.label) && addsUp(row)));
-        if (isSummary) {
-            passedOver.push(row.line);
-            return [];
-        }
         if (Array.isArray(result)) {
-            return isRecord(row, header, result[0]?.taxId) ? result : [];
+            return isRecord(row, current, result[0]?.taxId) ? result : [];
+        }
+        if (header.table === 'discounts') {
+            const {taxId, label} = result as RecordOf<'discounts'>;
+            if (isBalance(label) || (mentionsTotal(label) && addsUp(row))) {
+                passedOver.push(row.line);
+                return [];
+            }
+            if (isTotal(label)) {
+                const text = `"${label}" parece um total, mas não soma as linhas acima; apague a linha ou, se é um lançamento, mude a descrição`;
+                const problem = problemIn({source, line: row.line}, text, 'label');
+                return [{type: 'problem', taxId, lostFrom: 'discounts', problem}];
+            }
         }
         // Row after row of one producer is another table, some of whose columns go by other names.
         if (header.doubt && listed.size === listed.add(result.taxId).size) {
@@ -78,7 +84,7 @@ function* readTable(context: CellContext, sheet: Sheet, reading: Reading): Gener
     }
 
     /** Of a row that cannot be read. A report repeats its titles and header on each page, and has totals. */
-    function isRecord(row: Row, header: Header, taxId?: string): boolean {
+    function isRecord(row: Row, {header, addsUp}: RowReader, taxId?: string): boolean {
         if (!taxId) {
             if (isBlank(row) || titles.has(wordingOf(row))) {
                 return false;
@@ -93,7 +99,11 @@ function* readTable(context: CellContext, sheet: Sheet, reading: Reading): Gener
                 throw new Illegible(next.fault!, row.line);
             }
         }
-        return !(isFooter(row, header, taxId) && passedOver.push(row.line));
+        if (isFooter(row, header, taxId) || (isUnlabelled(row, header) && addsUp(row))) {
+            passedOver.push(row.line);
+            return false;
+        }
+        return true;
     }
 
     try {

@@ -1,19 +1,29 @@
 import {lookAhead, type CellReader} from './cells';
 import {Illegible} from './findings';
-import {isTotal, mentionsTotal} from './furniture';
+import {isBalance, isTotal, mentionsTotal} from './furniture';
 import type {Header} from './headers';
 import {textOf, type Row, type Sheet} from './sheets';
 
-/** Of each column of numbers, over some rows. */
+/** Over some rows. */
 interface Sums {
     rows: number;
-    figures: number[];
+    byColumn: number[];
+    /** The part of a table of statement lines that counts the other way. */
+    bonuses: number;
 }
 
 const HALF_CENTAVO = 0.005;
 
 function noSums(): Sums {
-    return {rows: 0, figures: []};
+    return {rows: 0, byColumn: [], bonuses: 0};
+}
+
+/** A total of statement lines may be of all, of the deductions, of the bonuses, or of their difference. */
+function isSumOf({byColumn, bonuses}: Sums, figure: number, column: number): boolean {
+    const all = byColumn[column] ?? 0;
+    return [all, all - bonuses, bonuses, Math.abs(all - 2 * bonuses)].some(
+        sum => Math.abs(figure - sum) < HALF_CENTAVO,
+    );
 }
 
 /** Whether the row has nothing in our columns but numbers. */
@@ -32,25 +42,29 @@ export function linesThatAddUp(sheet: Sheet, header: Header, readers: CellReader
 
     for (const row of lookAhead(sheet, header)) {
         const values = header.columns.map(({position}, index) => readers[index]!(row.cells[position]));
-        const [taxId, month, label] = ['taxId', 'month', 'label'].map(
+        const [taxId, month, description, kind] = ['taxId', 'month', 'label', 'kind'].map(
             name => values[header.columns.findIndex(({field}) => field === name)],
         );
-        const figures = values.map(value => (typeof value === 'number' ? value : 0));
-        const labelled = typeof label === 'string' && mentionsTotal(label);
+        const label = typeof description === 'string' ? description : '';
+        const key = `${textOf(row.cells[header.columns[0]!.position])} ${month}`;
+        const figures = values.map(value => (typeof value === 'number' ? value : NaN));
+        const own = key === owner ? group : noSums();
         // Below a single row, the same bare figure could as well be a second record.
-        const addsUp = (sums: Sums): boolean =>
-            sums.rows > (labelled ? 0 : 1) &&
-            figures.some((figure, index) => figure !== 0 && Math.abs(figure - sums.figures[index]!) < HALF_CENTAVO);
+        const addsUp = isUnlabelled(row, header)
+            ? [section, group, whole].some(
+                  sums => sums.rows > 1 && figures.some((figure, column) => figure && isSumOf(sums, figure, column)),
+              )
+            : mentionsTotal(label) && figures.some((figure, column) => isSumOf(own, figure, column));
 
-        if ((labelled || isUnlabelled(row, header)) && [section, group, whole].some(addsUp)) {
+        if (addsUp) {
             totals.add(row.line);
             section = noSums();
-        } else if (!(taxId instanceof Illegible) && !(typeof label === 'string' && isTotal(label))) {
-            const key = `${textOf(row.cells[header.columns[0]!.position])} ${month}`;
-            [group, owner] = [key === owner ? group : noSums(), key];
+        } else if (!(taxId instanceof Illegible || isTotal(label) || isBalance(label))) {
+            [group, owner] = [own, key];
             for (const sums of [section, group, whole]) {
                 sums.rows++;
-                sums.figures = figures.map((figure, index) => figure + (sums.figures[index] ?? 0));
+                sums.byColumn = figures.map((figure, column) => (figure || 0) + (sums.byColumn[column] ?? 0));
+                sums.bonuses += (kind === 'bonus' && figures.find(Boolean)) || 0;
             }
         }
     }
