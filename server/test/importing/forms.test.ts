@@ -23,6 +23,7 @@ const HEADINGS = {
         data_pagamento: 'Dt. Pagto',
         numero: 'Nº NF',
         liquido: 'Vlr. Líq.',
+        tipo: 'D/C',
     },
     long: {cpf_cnpj: 'CPF do produtor', hora: 'Horário', mes: 'Competência', situacao: 'Status da nota'},
 };
@@ -57,6 +58,8 @@ const FORMS = {
     tabs: rows => written(rows, {separator: '\t'}),
     bars: rows => written(rows, {separator: '|'}),
     'every cell in quotes': rows => written(rows, {quoteAll: true, end: '\r\n'}),
+    'a space before each quoted cell': rows => written(rows, {quoteAll: true, separator: '; ', end: '\r\n'}),
+    'spaces around each quoted cell': rows => written(rows, {quoteAll: true, separator: ' , '}),
     'a sep= line': rows => `sep=;\n${written(rows)}`,
     CRLF: rows => written(rows, {end: '\r\n'}),
     CR: rows => written(rows, {end: '\r'}),
@@ -117,6 +120,11 @@ const FORMS = {
     digits: words({manhã: '1', tarde: '2', sim: '1', não: '0'}),
     English: words({manhã: 'morning', tarde: 'afternoon', sim: 'TRUE', não: 'FALSE', cancelada: 'cancelled'}),
     'upper-case words': words({manhã: 'MANHA', sim: 'VERDADEIRO', não: 'NAO', bonificacao: 'BONIFICAÇÃO'}),
+    ordinals: words({manhã: '1ª', tarde: '2º turno'}),
+    "the tax authority's words": words({
+        autorizada: '100 - Autorizado o uso da NF-e',
+        cancelada: 'Cancelamento de NF-e homologado',
+    }),
     'codes before words': words({manhã: '2 - Manhã', tarde: '1 - Tarde', sim: 'S-Sim', cancelada: '3 - Cancelada'}),
     'bare taxpayer numbers': cells(['cpf_cnpj'], cell => cell.replace(/\W/g, '').toLowerCase()),
     'eaten zeros': cells(['cpf_cnpj'], cell => cell.replace(/\W/g, '').replace(/^0+/, '')),
@@ -192,6 +200,11 @@ describe('CSV', () => {
             await read('Frete;60', 'Total deduções;60', 'Qualidade;100;B', 'Total de créditos;100', 'Total;40'),
         ).toMatchObject({problems: [], records: [{amount: 60}, {amount: -100}]});
         expect((await read('Total de descontos;150')).problems).toMatchObject([{line: 2, column: 'descricao'}]);
+    });
+
+    test('a separator and a space at the end of a quoted cell are part of its text', async () => {
+        const table = csv('cpf_cnpj;descricao;mes;valor', `${CONCEICAO};"Cano; ""A""; ";"11/2026"; "1,50"`);
+        expect((await check({'a.csv': table})).records).toMatchObject([{label: 'Cano; "A";', amount: 1.5}]);
     });
 
     test('a row of bare numbers is a total if it adds up, and otherwise a problem', async () => {

@@ -58,6 +58,7 @@ test.each([
     [lines('11/2026;Frete;-60,00'), 'valor', 'é a coluna tipo que dá o sinal'],
     [lines('11/2026;Qualidade;140,14 C'), 'valor', 'não é um número'],
     [lines('11/2026;Funrural;1,5%'), 'valor', 'não é um número'],
+    [table('numero;emissao;valor;Cancelada', '1;30/11/2026;10;S'), 'Cancelada', 'use autorizada ou cancelada'],
     [table('nome', '#N/D'), 'nome', 'erro da planilha'],
     [table('numero;emissao;valor;chave', '1;30/11/2026;10;3,12611E+43'), 'chave', 'notação científica'],
     [csv('CPF;nome', '1,11444E+10;Ana'), 'CPF', 'notação científica'],

@@ -10,10 +10,17 @@ const SEPARATORS = [';', ',', '\t', '|'];
 /** In characters. A text is parsed a slice at a time, so that its rows are never all in memory. */
 const SLICE = 64 * 1024;
 
+/** The parser sees a quote only at the very start of a cell, so spaces before one are moved inside it. */
+function withQuotesFirst(text: string, delimiter: string): string {
+    const edge = `[${delimiter}\\n]`;
+    const quotedCell = new RegExp(`(?<=^|${edge})( *)"([^"]*(?:""[^"]*)*(?:"(?=\\s*(?:${edge}|$))|$))`, 'g');
+    return text.includes(' "') ? text.replace(quotedCell, '"$1$2') : text;
+}
+
 function* rowsOf(text: string, delimiter: string, onProgress?: (fraction: number) => void): Generator<Row> {
     let line = 1;
     for (let start = 0; start < text.length;) {
-        const slice = text.slice(start, start + SLICE);
+        const slice = withQuotesFirst(text.slice(start, start + SLICE), delimiter);
         const isLast = start + SLICE >= text.length;
         const parser = new Papa.Parser({delimiter, newline: '\n'});
         const {data, errors, meta}: Papa.ParseResult<string[]> = parser.parse(slice, 0, !isLast);

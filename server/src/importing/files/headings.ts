@@ -40,8 +40,9 @@ const LONG_NAMES = Object.entries({
     emissao: /^dataemissao$/,
     valor: /^valor(nota|nf|nfe)$/,
     chave: /^chave(acesso|nota|nf|nfe)$/,
-    situacao: /^situacao(nota|nf|nfe)$/,
-    tipo: /^tipo(lancamento|nota)$/,
+    // Left out as an extra column, `Cancelada` or `D/C` would make a cancelled invoice valid, or a bonus a discount.
+    situacao: /^situacao(nota|nf|nfe)$|^(nota|nf|nfe)?cancelad[ao]$/,
+    tipo: /^tipo(lancamento|nota)$|^(dc|cd|debcred|debitocredito|creditodebito)$/,
 });
 
 /** One that changes what the figures mean, such as `(%)` or `(mil)`, stays part of the name. */

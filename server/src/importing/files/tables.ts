@@ -56,8 +56,8 @@ const readFlag = oneOf([true, YES], [false, `${NO} f`]);
 // No `F` here: it stands for both "falso" and "fechado".
 const readClosed = oneOf([true, `${YES} fechado fechada`], [false, `${NO} aberto aberta emaberto`]);
 const readShift = oneOf(
-    ['morning', 'manhã m man mat matutino morning am 1 1o'],
-    ['afternoon', 'tarde t tar v vesp vespertino afternoon pm 2 2o'],
+    ['morning', 'manhã m man mat matutino morning am 1 1o 1a 1oturno 1aordenha'],
+    ['afternoon', 'tarde t tar v vesp vespertino afternoon pm 2 2o 2a 2oturno 2aordenha'],
 );
 const readLineKind = oneOf(
     ['discount', 'desconto descontos d débito discount'],
@@ -70,8 +70,11 @@ const readInvoiceKind = oneOf(
     ['other', 'outra outro outras outros other'],
 );
 const readStatus = oneOf(
-    ['authorised', 'autorizada autorizado a emitida normal authorised authorized 100 150'],
-    ['cancelled', 'cancelada cancelado c cancelled canceled 101 151 155'],
+    ['authorised', 'autorizada autorizado autorizadoousodanf-e a emitida normal authorised authorized 100 150'],
+    [
+        'cancelled',
+        'cancelada cancelado cancelamentohomologado cancelamentodenf-ehomologado c cancelled canceled 101 151 155',
+    ],
     ['rejected', 'rejeitada rejeitado denegada rejected'],
     ['pending', 'pendente pending'],
 );
