@@ -34,6 +34,8 @@ interface Run extends LoadOptions {
     report: Report;
     /** Taxpayer numbers of which nothing is loaded or removed. */
     unsound: Set<string>;
+    /** The month whose stored lines go, unless the import gives them again. */
+    linesReplacedIn?: Month;
     loaded: Account[];
     mentioned: Mentioned['rows'];
 }
@@ -92,7 +94,7 @@ async function loadLedgers(run: Run, members: Account[]): Promise<void> {
     const writes = new Map<string, Ledger>();
     for (const account of members) {
         const {taxId, producerId, entries} = account;
-        const plan = planProducer(entries, stored.get(producerId) ?? emptyLedger(), cancelledKeys);
+        const plan = planProducer(entries, stored.get(producerId) ?? emptyLedger(), cancelledKeys, run.linesReplacedIn);
         // An excluded producer lacks the rows that the caller could not read, so a net may be off by just those.
         for (const problem of plan.problems.filter(({field}) => field !== 'net' || !unsound.has(taxId))) {
             addProblem(report, problem);
@@ -167,7 +169,8 @@ async function removeUnmentioned(run: Run, month: Month): Promise<void> {
         throw new Refusal('invalid_request', {message});
     }
     const producerIds = await listMemberIds(sql, run.cooperativeId, [...run.unsound]);
-    for (const table of new Set(inMonth.map(entry => tableOf(entry.list) as MonthlyTable))) {
+    const tables = new Set(inMonth.map(entry => tableOf(entry.list) as MonthlyTable));
+    for (const table of run.linesReplacedIn ? tables.add('discounts') : tables) {
         tally(run.report, table, 'removed', await removeMonth(sql, table, producerIds, month, {batchIds, rows}));
     }
 }
@@ -194,6 +197,9 @@ export async function loadBatches(sql: Sql, cooperativeId: string, options: Load
     const accounts = await accountsOf(sql, cooperativeId, entries);
     accounts.filter(account => account.standing !== 'member').forEach(account => passOver(run, account));
     const members = accounts.filter(account => account.standing === 'member');
+    const hasLines = ({entries: own}: Account): boolean =>
+        entriesIn(own, 'discounts').some(line => line.month === replaceMonth);
+    run.linesReplacedIn = replaceMonth && members.some(hasLines) ? replaceMonth : undefined;
     // A problem so far may be about any member's record, which replacing the month would then remove.
     const canSkip = options.skipInvalid && !(replaceMonth && report.problemCount > 0);
     for (let start = 0; start < members.length; start += ACCOUNTS_AT_A_TIME) {

@@ -40,12 +40,18 @@ function statementRow(given: Entry<'statements'>, stored: StatementRow | undefin
     return {...row, pdfHash: given.pdfHash ?? (corrected ? null : row.pdfHash)};
 }
 
-export function planProducer(entries: Entry[], stored: Ledger, cancelledKeys: Set<string | null>): Plan {
+export function planProducer(
+    entries: Entry[],
+    stored: Ledger,
+    cancelledKeys: Set<string | null>,
+    linesReplacedIn?: Month,
+): Plan {
     const storedLines = (month: Month): StatementLine[] =>
         stored.discounts.find(row => row.month === month)?.lines ?? [];
+    const keptLines = (month: Month): StatementLine[] => (month === linesReplacedIn ? [] : storedLines(month));
     const {invoices, problems} = mergeInvoices(entries, stored.invoices);
     const plan: Plan = {
-        problems: [...problemsAmong(entries, storedLines), ...problems],
+        problems: [...problemsAmong(entries, keptLines), ...problems],
         writes: emptyLedger(),
         outcomes: [],
     };

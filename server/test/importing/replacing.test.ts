@@ -186,6 +186,19 @@ describe('removal', () => {
         expect(JSON.stringify({...(await stored()), producers: []})).not.toContain(CONCEICAO);
     });
 
+    test('replaceMonth checks a net against the lines that will be left, and not those that it removes', async () => {
+        const withNet = net =>
+            send(
+                {
+                    'descontos.csv': EXAMPLE['descontos.csv'].replace(/^004.*\n/gm, ''),
+                    'pagamentos.csv': EXAMPLE['pagamentos.csv'].replace('7.350,00', net),
+                },
+                {replaceMonth: '2026-11'},
+            );
+        expect((await withNet('7.350,00')).problems).toMatchObject([{line: 2, column: 'liquido'}]);
+        expect(await withNet('7.500,00')).toMatchObject({problems: [], counts: {total: {removed: 2}}});
+    });
+
     test('replaceMonth spares a mistyped month, and a producer who was skipped', async () => {
         await expect(send(oneDelivery, {replaceMonth: '2026-12'})).rejects.toThrow('não há registro de 12/2026');
         const files = {'a.csv': `${oneDelivery['a.csv']}${FARM};01/11/2026;M;x\n`};
