@@ -2,6 +2,7 @@ import {once} from 'node:events';
 import {connect, createServer} from 'node:net';
 import {pipeline} from 'node:stream';
 import {describe, expect, onTestFinished, test} from 'vitest';
+import {DatabaseUnreachable, openDatabase} from '../src/database/database';
 import {runCli} from './support/cli';
 import {createEmptyPostgres, postgresUrl} from './support/database';
 import {databaseWithProducer, serveOn} from './support/deployment';
@@ -24,7 +25,7 @@ async function signInDuring({db, login}, url, meanwhile) {
     return reply;
 }
 
-/** A way to the database that the test can take down and bring back. */
+/** A way to the database that the test can freeze, take down and bring back. */
 async function relayTo(databaseUrl) {
     const target = new URL(databaseUrl);
     const sockets = [];
@@ -40,7 +41,8 @@ async function relayTo(databaseUrl) {
     }
     onTestFinished(down);
     const url = Object.assign(new URL(databaseUrl), {host: `127.0.0.1:${port}`}).href;
-    return {url, down, up: () => once(relay.listen(port, '127.0.0.1'), 'listening')};
+    const freeze = () => sockets.forEach(socket => socket.unpipe());
+    return {url, down, freeze, up: () => once(relay.listen(port, '127.0.0.1'), 'listening')};
 }
 
 describe.runIf(postgresUrl)('serve', () => {
@@ -69,6 +71,21 @@ describe.runIf(postgresUrl)('serve', () => {
         expect(await statuses()).toEqual([503, 503]);
         await relay.up();
         expect(await statuses()).toEqual([200, 200]);
+    });
+
+    test('gives up on a connection that goes silent without closing, and opens another', async () => {
+        const relay = await relayTo(postgresUrl);
+        const db = openDatabase({connectionString: relay.url, max: 1}, {readMs: 2000, writeMs: 2000});
+        onTestFinished(db.close);
+        const ask = sql => sql.query('select 1 as one');
+        const askFrozen = sql => {
+            relay.freeze();
+            return ask(sql);
+        };
+        await ask(db);
+        await expect(askFrozen(db)).rejects.toThrow(DatabaseUnreachable);
+        await expect(db.transaction(askFrozen)).rejects.toThrow(DatabaseUnreachable);
+        expect(await ask(db)).toEqual([{one: 1}]);
     });
 
     test('answers 503 to a request that a database restart cuts off, and 200 to the next', async () => {

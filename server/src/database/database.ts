@@ -27,6 +27,15 @@ const DISCONNECTED = '57P';
 // Without a delay of its own, the system first probes a silent connection after two hours.
 const PATIENCE = {connectionTimeoutMillis: 15_000, keepAlive: true, keepAliveInitialDelayMillis: 15_000};
 
+/** How long one statement may go unanswered. Keep-alive probes do not notice a database that is up but frozen. */
+interface Deadlines {
+    readMs: number;
+    /** In a transaction, which may be a large import or wait for one. */
+    writeMs: number;
+}
+
+const DEADLINES: Deadlines = {readMs: 15_000, writeMs: 600_000};
+
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.DATE, String);
 types.setTypeParser(pg.types.builtins.NUMERIC, Number);
@@ -41,26 +50,37 @@ function nameOf(text: string): string {
     return statementNames.get(text)!;
 }
 
-function sqlOn(client: pg.PoolClient): Sql {
-    return {
-        query: async (text, values) => (await client.query(text, values)).rows,
-        prepared: async (text, values) => (await client.query({name: nameOf(text), text, values})).rows,
-    };
-}
-
-export function openDatabase(config: pg.PoolConfig): Database {
+export function openDatabase(config: pg.PoolConfig, {readMs, writeMs}: Partial<Deadlines> = DEADLINES): Database {
     const pool = new pg.Pool({types, ...PATIENCE, ...config});
     const lost = new WeakSet<pg.PoolClient>();
     // A lost connection fails its query, if it has one, and the pool drops it. Unheard, the event ends the process.
     pool.on('error', () => {});
     pool.on('connect', client => client.on('error', () => lost.add(client)));
 
-    async function connected<T>(work: (sql: Sql) => Promise<T>): Promise<T> {
+    function sqlOn(client: pg.PoolClient, deadlineMs?: number): Sql {
+        function hangUp(): void {
+            client.connection.stream.destroy(new Error('o tempo de resposta acabou'));
+        }
+        async function run<Row>(statement: pg.QueryConfig): Promise<Row[]> {
+            const deadline = deadlineMs && setTimeout(hangUp, deadlineMs);
+            try {
+                return (await client.query(statement)).rows;
+            } finally {
+                clearTimeout(deadline);
+            }
+        }
+        return {
+            query: (text, values) => run({text, values}),
+            prepared: (text, values) => run({name: nameOf(text), text, values}),
+        };
+    }
+
+    async function connected<T>(deadlineMs: number | undefined, work: (sql: Sql) => Promise<T>): Promise<T> {
         const client = await pool.connect().catch((error: NodeJS.ErrnoException) => {
             throw new DatabaseUnreachable(error);
         });
         try {
-            return await work(sqlOn(client));
+            return await work(sqlOn(client, deadlineMs));
         } catch (thrown) {
             const error = thrown as NodeJS.ErrnoException;
             if (error instanceof pg.DatabaseError && error.code?.startsWith(DISCONNECTED)) {
@@ -72,8 +92,8 @@ export function openDatabase(config: pg.PoolConfig): Database {
         }
     }
 
-    function atomically<T>(begin: string, work: (sql: Sql) => Promise<T>): Promise<T> {
-        return connected(async sql => {
+    function atomically<T>(begin: string, deadlineMs: number | undefined, work: (sql: Sql) => Promise<T>): Promise<T> {
+        return connected(deadlineMs, async sql => {
             await sql.query(begin);
             try {
                 const result = await work(sql);
@@ -87,10 +107,10 @@ export function openDatabase(config: pg.PoolConfig): Database {
     }
 
     return {
-        query: (text, values) => connected(sql => sql.query(text, values)),
-        prepared: (text, values) => connected(sql => sql.prepared(text, values)),
-        transaction: work => atomically('begin', work),
-        snapshot: work => atomically('begin isolation level repeatable read read only', work),
+        query: (text, values) => connected(readMs, sql => sql.query(text, values)),
+        prepared: (text, values) => connected(readMs, sql => sql.prepared(text, values)),
+        transaction: work => atomically('begin', writeMs, work),
+        snapshot: work => atomically('begin isolation level repeatable read read only', readMs, work),
         close: () => pool.end(),
     };
 }

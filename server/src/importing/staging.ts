@@ -102,7 +102,8 @@ export async function stageBatch(
 
 /** Also sweeps away batches that were never imported. */
 export function discardBatches({db, now}: Context, cooperativeId: string, ids: string[]): Promise<void> {
-    return deleteBatches(db, cooperativeId, ids, new Date(now().getTime() - LIMITS.batchHours * 60 * MINUTE_MS));
+    const expiry = new Date(now().getTime() - LIMITS.batchHours * 60 * MINUTE_MS);
+    return db.transaction(sql => deleteBatches(sql, cooperativeId, ids, expiry));
 }
 
 /** The batches as one, with each index counted from the start of the first. */
