@@ -109,12 +109,28 @@ describe.runIf(postgresUrl)('with a database', () => {
         expect((await operate('producer', 'release', taxId)).json).toEqual({taxId, releasedFrom: old.id});
         expect((await before.get('/me')).status).toBe(401);
         expect(await operate('producer', 'release', taxId)).toMatchObject(failure('Nenhuma cooperativa tem'));
+        expect((await load(old, roster)).total).toMatchObject({added: 0, skipped: 1});
         await load(next, roster);
+        expect((await old.post('/imports', roster)).status).toBe(422);
         const after = await server.signUp(next, taxId);
         expect((await after.get('/me')).body).toMatchObject({cooperativeId: next.id, firstMonth: null});
         expect((await after.get(oldFile)).status).toBe(404);
         expect((await old.get('/producers')).body).toEqual([]);
         expect((await old.post('/password-resets', {taxIds: [taxId]})).status).toBe(404);
+
+        expect(await operate('producer', 'restore', taxId)).toMatchObject(failure('está cadastrado em'));
+        await operate('producer', 'release', taxId);
+        expect((await load(old, roster)).total).toMatchObject({added: 1});
+    });
+
+    test('a release by mistake is undone with the records intact', async () => {
+        const cooperative = await server.addCooperative();
+        const before = await addFullAccount(server, cooperative, {name: 'Lia', liters: 25});
+        const {taxId} = before;
+        const records = await everythingOf(before);
+        await operate('producer', 'release', taxId);
+        expect((await operate('producer', 'restore', taxId)).json).toEqual({taxId, restoredTo: cooperative.id});
+        expect(await everythingOf(await server.signUp(cooperative, taxId))).toEqual(records);
     });
 
     test('the audit log says who did what to whom, newest first', async () => {

@@ -1,4 +1,5 @@
 import type {Context} from '../context';
+import {found} from '../errors';
 import {sha256} from '../hashing';
 import {insertAuditEntry} from '../queries/audit';
 import {
@@ -8,7 +9,8 @@ import {
     type CooperativeFields,
     type CooperativeRecord,
 } from '../queries/cooperatives';
-import {findMember, markReleased, type Member} from '../queries/producers';
+import {findFormerHolders, lockRegistration} from '../queries/importing/members';
+import {findMember, setReleasedAt, type Member} from '../queries/producers';
 import {deleteSessionsOf} from '../queries/sessions';
 import {randomSecret} from './sessions';
 
@@ -69,7 +71,7 @@ export function releaseProducer({db, now, actor}: Operator, taxId: string): Prom
         }
         const producerIds = [member.producerId];
         await lockCooperative(sql, member.cooperative.id);
-        await markReleased(sql, member.producerId, now());
+        await setReleasedAt(sql, member.producerId, now());
         await deleteSessionsOf(sql, producerIds);
         await insertAuditEntry(sql, member.cooperative.id, {
             at: now(),
@@ -78,5 +80,25 @@ export function releaseProducer({db, now, actor}: Operator, taxId: string): Prom
             detail: {producerIds},
         });
         return member;
+    });
+}
+
+/** Gives a released account back to its cooperative, with its records, unless another has registered the number. */
+export function restoreProducer({db, now, actor}: Operator, taxId: string): Promise<Member> {
+    return db.transaction(async sql => {
+        await lockRegistration(sql);
+        const holder = await findMember(sql, taxId);
+        const former = (await findFormerHolders(sql, [taxId])).get(taxId);
+        if (holder || !former) {
+            throw new Error(
+                holder
+                    ? `Este CPF ou CNPJ está cadastrado em ${holder.cooperative.name}.`
+                    : 'Este CPF ou CNPJ não foi liberado.',
+            );
+        }
+        await setReleasedAt(sql, former.producerId, null);
+        const detail = {producerIds: [former.producerId]};
+        await insertAuditEntry(sql, former.cooperativeId, {at: now(), actor, action: 'producer.restore', detail});
+        return found(await findMember(sql, taxId));
     });
 }

@@ -57,6 +57,9 @@ function passOver({report, unsound}: Run, {taxId, standing, entries}: Account): 
         const extent = rows > 1 ? ` (${rows} registros)` : '';
         if (standing === 'erased') {
             report.skipped.push({...placeOf(first), reason: `A conta deste produtor foi excluída${extent}.`});
+        } else if (standing === 'released') {
+            const reason = `O operador liberou ${formatTaxId(taxId)} para outra cooperativa${extent}.`;
+            report.skipped.push({...placeOf(first), reason});
         } else if (standing === 'member' || unsound.has(taxId)) {
             continue;
         } else if (first.list === 'nfe') {

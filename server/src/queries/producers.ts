@@ -42,7 +42,7 @@ export function listMembersWithoutPassword(sql: Sql, cooperativeId: string, limi
     );
 }
 
-export async function markReleased(sql: Sql, producerId: string, at: Date): Promise<void> {
+export async function setReleasedAt(sql: Sql, producerId: string, at: Date | null): Promise<void> {
     await sql.query('update producers set released_at = $2 where id = $1', [producerId, at]);
 }
 

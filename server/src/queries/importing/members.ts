@@ -9,13 +9,19 @@ export interface Holder {
     cooperativeId: string;
 }
 
+const HOLDERS = `
+    select tax_id as "taxId", id as "producerId", cooperative_id as "cooperativeId"
+    from producers where tax_id = any ($1)`;
+
 /** Who holds each of these numbers now, in any cooperative. */
 export async function findHolders(sql: Sql, taxIds: string[]): Promise<Map<string, Holder>> {
-    const rows = await sql.query<Holder>(
-        `select tax_id as "taxId", id as "producerId", cooperative_id as "cooperativeId"
-         from producers where released_at is null and tax_id = any ($1)`,
-        [taxIds],
-    );
+    const rows = await sql.query<Holder>(`${HOLDERS} and released_at is null`, [taxIds]);
+    return new Map(rows.map(row => [row.taxId, row]));
+}
+
+/** From whom each of these numbers was last released. */
+export async function findFormerHolders(sql: Sql, taxIds: string[]): Promise<Map<string, Holder>> {
+    const rows = await sql.query<Holder>(`${HOLDERS} and released_at is not null order by released_at`, [taxIds]);
     return new Map(rows.map(row => [row.taxId, row]));
 }
 
