@@ -88,10 +88,13 @@ test('one document authorises one invoice, and is audited once however often it 
     expect(audited.map(entry => entry.action)).toEqual(['fiscal.authorise', 'fiscal.send']);
 });
 
-test('importing its cancellation cancels an issued invoice', async () => {
+test.each([
+    ['in its own file', (_xml, event) => event],
+    ['appended to the note', (xml, event) => xml.replace('</nfeProc>', `${event.replace(/<\?.*?\?>/, '')}</nfeProc>`)],
+])('importing its cancellation, %s, cancels an issued invoice', async (_, fileOf) => {
     const {xml, accessKey} = await noteFor(cooperative, id);
     await authorise(cooperative, id, xml);
-    await load(cooperative, {nfe: [Buffer.from(cancellationXml(accessKey)).toString('base64')]});
+    await load(cooperative, {nfe: [Buffer.from(fileOf(xml, cancellationXml(accessKey))).toString('base64')]});
     expect((await authorise(cooperative, id, xml)).status).toBe(400);
     expect((await invoice()).status).toBe('cancelled');
 });

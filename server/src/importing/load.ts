@@ -130,16 +130,21 @@ async function loadDeliveries({sql, batchIds, loaded, report}: Run): Promise<voi
 }
 
 /** What an access key settles beyond one producer: whose the invoice is, and that it is cancelled for good. */
-async function settleKeys({sql, cooperativeId, loaded, report}: Run, events: Staged['cancellations']): Promise<void> {
+async function settleKeys(
+    {sql, cooperativeId, loaded, report}: Run,
+    notes: Entry<'nfe'>[],
+    events: Staged['cancellations'],
+): Promise<void> {
     const owners = loaded.flatMap(({producerId, entries}) =>
         givenInvoices(entries).flatMap(({accessKey}) => (accessKey ? {accessKey, producerId} : [])),
     );
     tally(report, 'invoices', 'removed', await deleteMisfiledInvoices(sql, cooperativeId, owners));
-    const notes = loaded.flatMap(({entries}) => entriesIn(entries, 'nfe')).filter(note => note.status === 'cancelled');
+    // Skipped notes count too: one that a member issued is addressed to a customer.
+    const cancelled = notes.filter(note => note.status === 'cancelled');
     const added = await cancelKeys(
         sql,
         cooperativeId,
-        [...events, ...notes].map(({accessKey}) => accessKey),
+        [...events, ...cancelled].map(({accessKey}) => accessKey),
     );
     for (const {accessKey} of events) {
         tally(report, 'cancellations', added.delete(accessKey) ? 'added' : 'unchanged');
@@ -213,7 +218,7 @@ export async function loadBatches(sql: Sql, cooperativeId: string, options: Load
     }
 
     await loadDeliveries(run);
-    await settleKeys(run, cancellations);
+    await settleKeys(run, entriesIn(entries, 'nfe'), cancellations);
     if (replaceMonth) {
         await removeUnmentioned(run, replaceMonth);
     }

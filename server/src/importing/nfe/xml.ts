@@ -4,7 +4,7 @@ import {XMLParser, XMLValidator} from 'fast-xml-parser';
 
 /** The tax authority itself takes no NF-e above 500 KB. */
 export const MAX_XML_BYTES = 2 * 1024 * 1024;
-export const MAX_XML_DEPTH = 40;
+const MAX_XML_DEPTH = 40;
 
 export type Element = {[name: string]: unknown};
 
