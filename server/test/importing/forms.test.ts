@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {describe, expect, test} from 'vitest';
+import {describe, expect, onTestFinished, test, vi} from 'vitest';
 import {formatNumber} from '../../../domain/format';
 import {readNumber} from '../../src/importing/files/numbers';
 import {check, CONCEICAO, csv, EXAMPLE, rowsOf} from './files';
@@ -261,6 +261,21 @@ describe('xlsx', () => {
         expect((await check({'a.xlsx': xlsx({Coletas: rows})})).records).toMatchObject([
             {date: '2026-11-01', shift: 'morning', liters: 1.234, time: '23:59'},
         ]);
+    });
+
+    test("an ISO date cell keeps its day and time, whatever the computer's time zone", async () => {
+        vi.stubEnv('TZ', 'America/Sao_Paulo');
+        onTestFinished(() => void vi.unstubAllEnvs());
+        const late = {type: 'd', value: '2026-11-30T22:30:00'};
+        const rows = [
+            DELIVERIES,
+            [CONCEICAO, late, 'T', 58, late],
+            [CONCEICAO, late, 'M', 9, {type: 'e', value: '#REF!'}],
+        ];
+        expect(await check({'a.xlsx': xlsx({Coletas: rows})})).toMatchObject({
+            records: [{date: '2026-11-30', time: '22:30'}],
+            problems: [{line: 3, column: 'hora'}],
+        });
     });
 
     test.each(['1', 'true'])('dates count from 1904 where the workbook says date1904="%s"', async date1904 => {

@@ -8,9 +8,13 @@ import type {Cell, Sheet} from './sheets';
 
 const PROGRESS_ROWS = 5000;
 const FILLED_CELL = / r="([A-Z]+)(\d+)"[^<>/]*>(?!<\/)/g;
-/** The library reads a formula's error as an empty cell, and knows only Excel's way to say that dates count from 1904. */
+/**
+ * The library reads a formula's error as an empty cell, moves an ISO date by this computer's time zone, and knows only
+ * Excel's way to say that dates count from 1904.
+ */
 const MENDS: [string, string][] = [
     [' t="e"', ' t="str"'],
+    [' t="d"', ' t="str"'],
     ['date1904="true"', 'date1904="1"'],
 ];
 
@@ -56,8 +60,9 @@ function vetted(bytes: Buffer): Uint8Array {
                 `a planilha passa do limite de ${limit} células; apague valores soltos longe da tabela`,
             );
         }
-        for (const [fault, cure] of MENDS.filter(([text]) => xml.includes(text))) {
-            parts.set(name, Buffer.from(xml.replaceAll(fault, cure), 'latin1'));
+        const cured = MENDS.reduce((text, [fault, cure]) => text.replaceAll(fault, cure), xml);
+        if (cured !== xml) {
+            parts.set(name, Buffer.from(cured, 'latin1'));
             mended = true;
         }
     }
