@@ -143,7 +143,6 @@ export function readIntent(
         return 'unread';
     }
     const isOver = periods.length > 0 && periods.every(period => period.last < today || period.first > today);
-    return (isOfPickups || (request.compare && request.pick)) && request.outlook === 'future' && !isOver
-        ? 'hypothetical'
-        : request;
+    const asksForATrend = request.compare && periods.length < 2 && !clues.said('THAN');
+    return request.outlook === 'future' && (asksForATrend || (isOfPickups && !isOver)) ? 'hypothetical' : request;
 }

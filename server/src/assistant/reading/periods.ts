@@ -85,11 +85,12 @@ function horizonOf(said: Said, today: IsoDate): IsoDate {
         : addDays(today, said.day ? 27 : 6);
 }
 
-/** In "October and November 2025" or "from the 1st to 15 December", the first date leans on the second. */
-function resolveBefore(said: Said, next: Period, isRange: boolean, horizon: IsoDate): Period | undefined {
+/** In "October and November 2025" the first date leans on the second. In a comparison, only if that brings them closer. */
+function resolveBefore(said: Said, next: Period, isListed: boolean, horizon: IsoDate): Period | undefined {
     const end = isYearly(said) ? yearPeriod(yearOf(next.last)).last : lastDayOf(monthOf(next.last));
-    const period = resolve(said, isRange ? next.last : end < horizon ? end : horizon);
-    return !isRange && period?.first === next.first ? resolve(said, horizon) : period;
+    const [leaning, alone] = [resolve(said, end < horizon ? end : horizon), resolve(said, horizon)];
+    const gap = (period: Period): number => Math.abs(Date.parse(period.first) - Date.parse(next.first));
+    return leaning && alone && (gap(leaning) === 0 || (!isListed && gap(alone) < gap(leaning))) ? alone : leaning;
 }
 
 function untilToday(period: Period, today: IsoDate): Period {
@@ -120,7 +121,13 @@ export function readPeriods(input: string, today: IsoDate): {signs: string; peri
         const [said, next] = [dates[index]!, periods[index + 1]];
         const horizon = / FUTURE /.test(signs) ? horizonOf(said, today) : today;
         const isRange = signs.includes(`@${index}-`);
-        const period = next ? resolveBefore(said, next, isRange, horizon) : resolve(said, horizon);
+        const isCompleted = dates
+            .slice(index + 1)
+            .some(later => (isYearly(said) ? later.year : (later.month ?? later.span)));
+        const period =
+            next && isCompleted && !isRange
+                ? resolveBefore(said, next, new RegExp(`@${index} (AND |OR )?@`).test(signs), horizon)
+                : resolve(said, next && isRange ? next.last : horizon);
         if (!period || (next && isRange && period.first > next.last)) {
             return undefined;
         }

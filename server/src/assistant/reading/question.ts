@@ -1,12 +1,13 @@
 import type {IsoDate} from '../../../../domain/entities';
 import {overlap, type Period} from '../period';
 import type {Declined, Language, Request} from '../request';
-import {clausesOf, isFirstPerson, withoutAsides} from './clauses';
+import {withoutAsides} from './asides';
+import {clausesOf, isFirstPerson, withoutPronounsOfThings} from './clauses';
 import {readIntent, type Setting} from './intent';
 import type {Names} from './names';
 import {withDigits} from './numbers';
 import {readPeriods} from './periods';
-import {signsOf} from './signs';
+import {signsOf, SUBJECT} from './signs';
 import {repair} from './spelling';
 import {languageOf, wordsOf} from './words';
 
@@ -21,8 +22,6 @@ const DECLINING: [RegExp, Declined][] = [
     [/^(AND|TO|BACK| )*$/, 'smallTalk'],
 ];
 
-const SUBJECT =
-    /\b(LITERS|DELIVER|PICKUP|TEMPERATURE|WARM|PRICE|PERLITER|GROSS|NET|PAYMENT|ESTIMATE|DISCOUNT|BONUS|BUY|SPEND|INVOICE|INCOME)\b/;
 const SHARED = /@\d+|\b(LAST|MORNING|AFTERNOON)\b/g;
 
 /** Marks the numbers that are not dates, before dates are looked for: an invoice's, and a limit. */
@@ -97,16 +96,17 @@ export function readQuestion(
     names: Names,
 ): {language: Language; requests: Request[] | Declined} {
     const language = languageOf(wordsOf(text));
-    const clauses = clausesOf(text, word => repair(word, language, names)).map(words => ({
-        words,
-        signs: signsOf(withDigits(words, language), language, names),
-    }));
-    const read = (kept: typeof clauses): Request[] | Declined => {
+    const signsFor = (words: string[]): string => signsOf(withDigits(words, language), language, names);
+    const repaired = clausesOf(text, word => repair(word, language, names));
+    const clauses = withoutPronounsOfThings(repaired, signsFor).map(words => ({words, signs: signsFor(words)}));
+    const read = (kept: typeof clauses, carried: string[] = []): Request[] | Declined => {
         const words = kept.flatMap(clause => clause.words);
-        const signs = signsOf(withDigits(words, language), language, names);
+        const signs = [signsFor(words), ...carried].join(' ');
         return readSigns(signs, {today, names, firstPerson: isFirstPerson(words)});
     };
     const whole = read(clauses);
-    const trimmed = typeof whole === 'string' ? read(withoutAsides(clauses)) : whole;
-    return {language, requests: typeof trimmed === 'string' ? whole : trimmed};
+    const trimmed = withoutAsides(clauses);
+    const shorter =
+        trimmed && (trimmed.standsAlone || typeof whole === 'string') && read(trimmed.kept, trimmed.carried);
+    return {language, requests: Array.isArray(shorter) ? shorter : whole};
 }

@@ -2,6 +2,9 @@ import type {Language} from '../request';
 import {LEXICONS, type Lexicon} from '../vocabulary';
 import type {Names} from './names';
 
+export const SUBJECT =
+    /\b(LITERS|DELIVER|PICKUP|TEMPERATURE|WARM|PRICE|PERLITER|GROSS|NET|PAYMENT|ESTIMATE|DISCOUNT|BONUS|BUY|SPEND|INVOICE|INCOME)\b/;
+
 const LONGEST_PHRASE = 5;
 const BEFORE_A_NAME = /^(de|com|por|comprei|on|buy|bought)$/;
 
@@ -45,5 +48,9 @@ export function signsOf(words: readonly string[], language: Language, names: Nam
         );
         start += phrase.length;
     }
-    return signs.filter(Boolean).join(' ');
+    return signs
+        .filter(Boolean)
+        .join(' ')
+        .replace(/THAT (?=#|BUY|INVOICE)/g, '')
+        .replace(/THAT/g, 'VAGUE');
 }

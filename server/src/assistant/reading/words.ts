@@ -1,5 +1,6 @@
 import type {Language} from '../request';
 import {LONGHAND, OWN_WORDS} from '../vocabulary';
+import {ENGLISH_NAMES} from '../vocabulary/english';
 
 function withoutSymbols(text: string): string {
     return text
@@ -42,8 +43,8 @@ export function wordsOf(text: string): string[] {
 }
 
 export function languageOf(words: readonly string[]): Language {
-    const english = words.filter(word => OWN_WORDS.en.has(word));
+    const english = words.filter(word => OWN_WORDS.en.has(word) || ENGLISH_NAMES.test(word));
     const portuguese = words.filter(word => OWN_WORDS.pt.has(word) || LONGHAND.has(word));
-    // By letters, so that "nov" or "no", which either language may use, cannot outweigh "liters".
+    // By letters, so that "a" or "no", which either language may use, cannot outweigh "liters".
     return english.join('').length > portuguese.join('').length ? 'en' : 'pt';
 }

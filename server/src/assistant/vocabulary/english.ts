@@ -4,17 +4,17 @@ export const ENGLISH: Record<string, string> = {
     YESTERDAY: 'yesterday yday',
     '2 DAYS AGO': 'day_before_yesterday',
     TOMORROW: 'tomorrow',
-    M1: 'january',
+    M1: 'january jan',
     M2: 'february feb',
-    M3: 'march',
+    M3: 'march mar',
     M4: 'april apr',
     M5: 'may',
-    M6: 'june',
-    M7: 'july',
+    M6: 'june jun',
+    M7: 'july jul',
     M8: 'august aug',
     M9: 'september sep sept',
     M10: 'october oct',
-    M11: 'november',
+    M11: 'november nov',
     M12: 'december dec',
     W1: 'monday mon',
     W2: 'tuesday tue',
@@ -38,7 +38,8 @@ export const ENGLISH: Record<string, string> = {
     MONTHS: 'months',
     QUARTER: 'quarter',
     SEMESTER: 'semester',
-    YEAR: 'year annual yearly tax|calendar|fiscal_year',
+    YEAR: 'year tax|calendar|fiscal_year',
+    ANNUAL: 'annual yearly',
     YEARS: 'years',
     'THE WEEK': 'of|in|for_the_week',
     'THE MONTH': 'of|in|for_the_month mtd',
@@ -61,15 +62,15 @@ export const ENGLISH: Record<string, string> = {
     END: 'end',
     'SAME MONTH': 'same_month',
     EVER: 'ever all_time',
-    SOMETIME: 'time period',
+    SOMETIME: 'that_day time period',
     VAGUE: `before after night tonight season harvest summer winter spring autumn easter carnival holiday holidays
         lately recently early late mid middle weekly weekdays weekends few couple while same other per|each_week
-        per|each_year that_day|week|month|year`,
+        per|each_year that_week|month|year`,
     MORNING: 'morning mornings',
     AFTERNOON: 'afternoon afternoons evening',
     SHIFT: 'shift shifts',
 
-    HOWMUCH: 'how_much total',
+    HOWMUCH: 'how_much|big|large total',
     HOWMANY: 'how_many count quantity number_of',
     WHICH: 'which',
     'WHICH MONTH': 'what_month',
@@ -110,21 +111,21 @@ export const ENGLISH: Record<string, string> = {
     WARM: 'warm hot amber flagged warning warnings alert alerts',
     LIMIT: 'limit high problem problems',
     TANK: 'tank',
-    PRICE: 'price prices rate cost',
+    PRICE: 'price prices rate cost going_for',
     PERLITER: 'per|a|each|the_liter|litre',
     GROSS: `gross revenue before_deductions|discounts before_the|any_deductions|discounts grossed before_anything
         before_anything_was_taken_out|off`,
     NET: `net take|took_home after_deductions|discounts after_the|all_deductions|discounts left left_over clear cleared
-        netted pocket pocketed bottom_line after_everything`,
+        netted pocket pocketed bottom_line after_everything after_all_the|my_deductions|discounts`,
     PAYMENT: `payment payments paycheck paycheque cheque payout deposit deposited receive received earn earned earning
         make made milk|my_check get|got|getting|be_paid receiving wage wages salary transferred transfer credited
-        proceeds`,
+        proceeds pay|paid_me`,
     'LAST PAYMENT': 'last|latest_check',
     'PAYMENT FUTURE': 'owed balance owe|owes_me',
     PAY: 'pay paid paying pays',
     STATEMENT: 'statement statements payslip summary settlement',
     CLOSED: 'closed close open final finalised finalized',
-    ESTIMATE: `estimate estimated expected expect forecast projected provisional projection expecting likely on_track
+    ESTIMATE: `estimate estimated expected expect forecast projected provisional projection expecting likely on_track|course
         if_the_month_ended|closed_today`,
     MONEY: 'money reais value amount worth',
     DISCOUNT: `discount discounts discounted deduction deductions deducted deduct withheld charged charge charges
@@ -135,7 +136,7 @@ export const ENGLISH: Record<string, string> = {
     SPEND: 'spend spent spending expense expenses owe did_i_pay have_i_paid',
     ITEM: 'item items product products supplies',
     UNIT: 'bag bags sack sacks kilograms units bottles',
-    INVOICE: 'invoice invoices invoiced',
+    INVOICE: 'invoice_no invoice invoices invoiced',
     ISSUED: 'i_issue|issued issued_by_me',
     CANCELLED: 'cancelled canceled',
     REJECTED: 'rejected refused',
@@ -162,6 +163,7 @@ export const ENGLISH: Record<string, string> = {
 };
 
 export const ENGLISH_CHATTER = `
+    add|adds|added|adding|come|comes|came|sum|sums|summed|total|totals_up_to
     the a an of in on at for from by with about as into during within that it its there here i im ive id me my mine we
     our us you your they them what whats how hows is are was were am be been being do does did done have has had get
     got getting can could should may_i would_like|you i_would like want wanted need know tell show give let lets see
@@ -185,4 +187,7 @@ export const ENGLISH_CHATTER = `
     looks shaping shape_up adds added amounted totaled totalled tally measure reported posted entered
     showed shows says said according own myself ours place property operation
     one_more_thing|question by_the_way btw lol hmm huh yo sup wow awesome perfect lovely brilliant goodbye bye
-    excuse pardon bother`;
+    only alone excuse pardon bother go|gone|went|come|came_through`;
+
+/** The commonest of the names in goods.ts, which tell the language of a question as short as "freight jan". */
+export const ENGLISH_NAMES = /^(feed|freight|haulage|advance|salt|vaccines?|health|quality)$/;

@@ -7,8 +7,8 @@ export type Lexicon = ReadonlyMap<string, string>;
 
 const ENDINGS: Record<string, string> = {
     ar: 'ar o a e am ei ou amos emos emo aram aro ava ando ado ada ados adas',
-    er: 'er o e em i eu emos emo eram endo ido ida idos idas',
-    ir: 'ir o i iu imos imo iram indo ido ida idos idas',
+    er: 'er o e em i eu ia emos emo eram endo ido ida idos idas',
+    ir: 'ir o i iu ia imos imo iram indo ido ida idos idas',
 };
 
 export function entriesOf(list: string): string[] {

@@ -56,7 +56,8 @@ export const PORTUGUESE: Record<string, string> = {
     BIMESTER: 'bimestre',
     QUARTER: 'trimestre',
     SEMESTER: 'semestre',
-    YEAR: 'ano anual ano_base',
+    YEAR: 'ano ano_base',
+    ANNUAL: 'anual',
     YEARS: 'anos',
     'THE WEEK': 'na|da_semana',
     'THE MONTH': 'no|do_mes mes_que_estamos|tamo|corre mes_em_que_estamos mes_que_ta|esta_correndo',
@@ -67,9 +68,11 @@ export const PORTUGUESE: Record<string, string> = {
     'TODAY AFTERNOON': 'esta|essa|nesta|nessa|desta|dessa_tarde agora_a|de_tarde',
     NOW: 'agora atual atualmente corrente vigente no|nesse|neste_momento hoje_em_dia em_curso|andamento',
     PAST: 'passado passada anterior que_passou|acabou|terminou que_se_passou findo que_passo',
+    'WEEK PAST': 'sem_passada',
     PAST2: 'retrasado retrasada',
     LAST: 'ultimo ultima derradeiro derradeira recente mais_recente|nova|novo',
-    LASTS: 'ultimos ultimas recentes mais_recentes',
+    LASTS: `ultimos ultimas recentes mais_recentes esses|nesses|desses|estes|nestes|destes_ultimos
+        essas|nessas|dessas|estas|nestas_ultimas`,
     'LAST PICKUP': 'coleta|entrega_passada|anterior',
     'LAST PAYMENT': 'pagamento|acerto|cheque|folha_passado|passada|anterior',
     'LAST STATEMENT': 'ultimo_mes_fechado|pago ultimo_mes_que_fechou',
@@ -86,10 +89,12 @@ export const PORTUGUESE: Record<string, string> = {
     END: 'fim final',
     'SAME MONTH': 'mesmo_mes',
     EVER: 'desde_sempre todos_os_tempos na|da_vida da_historia desde_que_entrei|comecei',
-    SOMETIME: 'periodo vez intervalo ocasiao',
+    SOMETIME: 'naquele|daquele|nesse|desse_dia periodo vez intervalo ocasiao',
+    // Harmless before a thing, as in "aquele arame", and vague before anything else.
+    THAT: 'aquele aquela naquele naquela daquele daquela',
     VAGUE: `antes depois apos seguinte penultimo penultima antepenultimo vespera meados meio noite madrugada safra
         entressafra seca aguas inverno verao outono primavera pascoa carnaval quaresma feriado feriados festa
-        aniversario epoca temporada aquele aquela naquele naquela daquele daquela outro outra esses nesses desses estes
+        aniversario epoca temporada outro outra esses nesses desses estes
         ultimamente recentemente antigamente proximos proximas semanal quinzenal uteis util santa sabados domingos
         segundas tercas quartas quintas sextas decada seculo mesmo_dia|periodo mesma_semana por|cada|toda_semana
         por|cada_ano por_hora`,
@@ -110,7 +115,8 @@ export const PORTUGUESE: Record<string, string> = {
     NUMBER: 'numero numeros numeracao',
     AND: 'e',
     OR: 'ou',
-    AVERAGE: 'media medio medias',
+    AVERAGE: 'media medio medias um|1_dia_pelo|com|pro_outro um|1_dia_com_o_outro',
+    'AVERAGE PERMONTH': 'um|1_mes_pelo|com_outro',
     MORE: `mais maior melhor maximo maxima pico mais_alto|alta|caro|cara|forte auge mais_gordo|pesado|elevada|elevado
         campeao`,
     'MORE EVER': 'recorde record',
@@ -125,6 +131,8 @@ export const PORTUGUESE: Record<string, string> = {
     COMPARE: `comparar* comparacao comparativo diferenca versus vs x contra aumentar* aumento diminuiu diminui
         diminuiram subir* baixou abaixou melhorar* piorar* crescer* variacao variou mudou queda a_mais|menos desceu
         descer reduziu reducao evoluiu evolucao crescimento superou igual empatou`,
+    // Its price, or how much of it there was.
+    'PRICE COMPARE AND LITERS COMPARE': 'o_leite_subiu|baixou|abaixou|aumentou',
     FELL: 'caiu cairam caindo',
     PERDAY: 'diaria diario diariamente por|cada_dia dia_a|por_dia',
     PERMONTH: 'mensal mensalmente por|cada_mes mes_a|por_mes',
@@ -148,7 +156,7 @@ export const PORTUGUESE: Record<string, string> = {
         pesagem tiragem`,
     TEMPERATURE: `temperatura temperaturas temp grau graus celsius termometro resfriado gelou resfriou gelando
         resfriador resfriamento refrigeracao graduacao resfriando`,
-    WARM: 'quente quentes esquentar* morno aquecer* amarelo alerta alertas aviso avisos morna laranja',
+    WARM: 'meio_quente|morno quente quentes esquentar* morno aquecer* amarelo alerta alertas aviso avisos morna laranja',
     'TEMPERATURE WARM': 'temperatura|temperaturas_alta|altas|elevada|ruim fora|passou|acima_da_temperatura',
     COLD: 'gelado frio',
     LIMIT: `limite permitido ideal padrao normal recomendado alta alto problema problemas
@@ -165,12 +173,13 @@ export const PORTUGUESE: Record<string, string> = {
         depois_de|do|dos_desconto|descontos|descontar|descontado
         com|tirando|apos|fora|menos|descontando_os_descontos|desconto ja_descontado|descontando ja_com_desconto
         descontando|descontado|tirando_tudo com|contando|somando_a|o_bonificacao|bonus sobras limpos livres liquidez
-        pra|para_o_bolso pro_bolso no_meu_bolso depois_de_tudo depois_de_todos_os_descontos depois_de_tirar_os_descontos
+        pra|para_o_bolso pro_bolso no_meu_bolso depois_de_tudo depois_de_todos_os_descontos depois_de_tirar_os|o_descontos|desconto
         com_todos_os_descontos tirando|descontando_todos_os_descontos apos|tirando_descontos depois_das_deducoes
         apos|tirando_as_deducoes tudo_descontado descontados_os_descontos`,
     PAYMENT: `pagamento pagamentos cheque cheques acerto acertos salario deposito pix ordenado receber* recebimento
         recebimentos ganhar* ganhos depositar* cair cai entrou entrar entra acertar* creditado embolsar* pingou pingar
-        transferir* transferencia credito creditou creditaram repasse repassar* remuneracao vencimento`,
+        transferir* transferencia credito creditou creditaram repasse repassar* remuneracao vencimento
+        me_pagou|pagaram cooperativa|coop_depositou|transferiu|creditou|acertou|repassou`,
     'PAYMENT FUTURE': `saldo a|pra|para|por_receber receberei recebo em_haver devo_receber|ganhar
         quanto|eu_devo_receber|ganhar me_deve|devem|devendo ganharei caira pagara pagarao`,
     PAY: 'pagar* pagos',
@@ -189,14 +198,16 @@ export const PORTUGUESE: Record<string, string> = {
         acrescimos bonificar* bonificado agio incentivos adicionais extra`,
     STORE: `loja lojinha agropecuaria armazem mercado mercadinho supermercado balcao agroloja farmacia
         farmacia|loja|casa_veterinaria lojas almoxarifado cooperloja`,
-    BUY: 'comprar* compras peguei pegamos adquiri fiado pendurei pendurado adquiridos adquirido comprinha comprinhas',
+    BUY: `comprar* compras peguei pegamos busquei adquiri fiado pendurei pendurado adquiridos adquirido comprinha
+        comprinhas`,
     SPEND: `gastar* gastos despesa despesas paguei pagamos devendo divida debito quanto|eu_devo deixei torrei
         desembolsei investi consumi consumo custos despesinha`,
     ITEM: 'item itens produto produtos mercadoria mercadorias insumo insumos material materiais artigo artigos',
     UNIT: `saco sacos saca sacas sc quilo quilos kg kilo kilos unidade unidades dose doses frasco frascos galao galoes
         caixa caixas fardo fardos rolo rolos pacote pacotes tonelada toneladas sacaria bombona bombonas vidro vidros
         lata latas tubo tubos par pares metro metros`,
-    INVOICE: 'nota notas notinha nf nfs nfe nfes nf_e danfe notinhas fatura faturas documento_fiscal',
+    INVOICE: `nota notas notinha nf nfs nfe nfes nf_e danfe notinhas fatura faturas documento_fiscal
+        tiraram|tirou_a|minha_nota tiraram|tirou_nota`,
     ISSUED: 'emiti emitimos emitida|emitidas_por_mim',
     CANCELLED: 'cancelada canceladas cancelado cancelaram cancelou',
     REJECTED: 'rejeitada rejeitadas recusada recusadas',
@@ -228,7 +239,8 @@ export const PORTUGUESE: Record<string, string> = {
         condenado dolar dolares euro euros cabra saldo|tenho_no|do_banco saldo_bancario conta_corrente|bancaria poupanca
         cepea conseleite vaquinha vaquinhas touro ovelha porco galinha ovos devolvido devolvidos descartados descartei
         derramei capacidade cabe cabem`,
-    ELSEWHERE: `tempo clima chuva chover* calor futebol jogo piada senha telefone endereco emitir emite cancelar cancela
+    ELSEWHERE: `salario_minimo aposentadoria bolsa_familia
+        tempo clima chuva chover* calor futebol jogo piada senha telefone endereco emitir emite cancelar cancela
         apagar* excluir mudar muda alterar* trocar* corrigir cadastrar* registra registre anota lanca ignore ignora
         comprar vender significa dica conselho recomenda vale_a_pena
         como_aumentar|melhorar|diminuir|funciona|faco|baixar|baixo|aumento|melhoro
@@ -303,7 +315,9 @@ export const PORTUGUESE_CHATTER = `
     acerca perante mediante proprio propria particular individual inteiros inteirinho todinho todinha corrido corridos
     global consolidado geralzao dona sinha sinho nego vei mermao gentil educado eba oba ihh ih hmm ahn aham uhum
     pois_e olhe oia espia repara vem_ca tenha bencao fica_com_deus deus_te|lhe_pague abracos beijo agradecemos
-    brigadao calendario as|nas|das_2_ordenhas|coletas|entregas|tiradas pras_vacas pro_gado`;
+    brigadao calendario as|nas|das_2_ordenhas|coletas|entregas|tiradas pras_vacas pro_gado e_o_seguinte custeio
+    demais_da_conta sindicato tecnico veterinario agronomo egua faca pronaf pra|para_aposentadoria ta|esta|anda_me_cobrando_o|a vem_aqui parar governo uma|1|na_base_de dificil facil dava davam vinha vinham saia saiam fazia ia
+    tavam`;
 
 /** How words are shortened on a phone, or written as they sound. */
 export const SHORTHAND: Record<string, string> = {

@@ -1,0 +1,106 @@
+import {isFirstPerson, type Clause} from './clauses';
+import {SUBJECT} from './signs';
+
+const ASKS =
+    /^(quant[oa]s?|qual|quais|how|what|me (diz|diga|fala|passa|mostra)|(queria|quero|preciso) (saber|ver)|tell me)\b/;
+/** A clause that starts like this narrows the question: "só da vaca malhada", "during the drought". */
+const NARROWS =
+    /^((e|mas|and|but|la) )?(de|d[oa]s?|em|n[oa]s?|n?aquel[ea]|com|sem|so|somente|apenas|por|pel[oa]|desde|ate|durante|antes|depois|quando|enquanto|menos|contando|in|on|at|for|of|from|with|without|only|just|not|during|before|after|when|while|since|until)\b/;
+/** A clause with a verb tells something. One without may be the question's topic: "o frete, quanto foi?". */
+const HAS_A_VERB =
+    /\b(eu|i|im|ta|to|tava|tao|estou|estava|tenho|tem|anda|quer|disse|veio|fui|\w{3,}(ei|ou|iu|aram)|is|was|wants?|needs?|asked|said)\b/;
+const SPEAKS_OF_SELF = /\b(eu|a gente|nois|i|we)\b/;
+const INTRODUCES = /\b(aqui e|sou [oa]|meu nome|this is)\b/;
+const SOMEONE_DID = /\b(entregou|tirou|produziu|mandou|vendeu|recebeu|ganhou|gastou|comprou|vai receber|they)\b/;
+
+const OFF_THE_SUBJECT = /\?|\b(PERSON|NOTKEPT|ELSEWHERE|VAGUE|NOT|WHY|FUTURE|TOMORROW|PAY|WARM|COLD)\b/;
+const QUALIFIER = /\b(MORNING|AFTERNOON|AVERAGE|PERDAY|GROSS|NET|STORE)\b/;
+const NAME = /#(?!\?)/;
+const TOPIC = new RegExp(`${SUBJECT.source}|${NAME.source}`);
+const NEEDS_NO_NAME = /#(?!\?)|\b(DELIVER|MILK|TEMPERATURE|GROSS|NET|PAYMENT|ESTIMATE|INCOME)\b/;
+const TIME =
+    /\b(TODAY|YESTERDAY|TOMORROW|DAYS?|WEEKS?|WEEKEND|FORTNIGHT|MONTHS?|QUARTER|SEMESTER|YEARS?|LAST|[DMW]\d+|\d+)\b/;
+const SHAPES_A_TIME = /^(THIS|THE|PAST2?|AGO|NEXT|SINCE|UNTIL|TO|START|END|HALF|O\d+|MORNING|AFTERNOON|VAGUE)$/;
+const NEEDS_NO_PERIOD = /\b(FUTURE|NEXT|NOW|SOFAR|ESTIMATE|PRICE|PERLITER|TAXRETURN)\b/;
+
+const textOf = (...clauses: Clause[]): string => clauses.flatMap(clause => clause.words).join(' ');
+const signsIn = (clauses: Clause[]): string => clauses.map(clause => clause.signs).join(' ');
+
+/** Clauses that could not be a limit on the question, or the thing that it asks about. */
+function remarksAmong(clauses: Clause[]): Clause[] {
+    const asked = signsIn(clauses.filter(clause => ASKS.test(textOf(clause))));
+    // A word or two before the question is a greeting, unless it could be what was bought or charged.
+    const mayBeNamed =
+        /SPEND|BUY|DISCOUNT|PRICE|PAY\b/.test(signsIn(clauses)) ||
+        !isFirstPerson(clauses.flatMap(clause => clause.words));
+    return clauses.filter((clause, index) => {
+        const {words, signs} = clause;
+        const text = textOf(clause);
+        const tells = HAS_A_VERB.test(text) && TOPIC.test(asked);
+        return (
+            (tells || words.length >= 3 || (index === 0 && !mayBeNamed && !/VAGUE/.test(signs))) &&
+            (tells || OFF_THE_SUBJECT.test(signs)) &&
+            (HAS_A_VERB.test(text) || !QUALIFIER.test(signs)) &&
+            !ASKS.test(text) &&
+            !NARROWS.test(text) &&
+            !/\b(IF|EXCEPT)\b/.test(signs) &&
+            (!NAME.test(signs) || (tells && NEEDS_NO_NAME.test(asked)))
+        );
+    });
+}
+
+/** "O vizinho entregou muito" and "a Mimosa tá boa" may say whose figures are wanted. "A mulher quer saber" does not. */
+function mayNameTheOwner(remark: Clause, asked: string): boolean {
+    const [text, {signs}] = [textOf(remark), remark];
+    const onlyMentions = HAS_A_VERB.test(text) && (SPEAKS_OF_SELF.test(text) || !SUBJECT.test(signs));
+    return (
+        (/PERSON/.test(signs) && !onlyMentions && !INTRODUCES.test(text)) ||
+        (/PERSON|\?/.test(signs) && SOMEONE_DID.test(text) && !/\bquem tirou\b/.test(text)) ||
+        (/NOTKEPT|ELSEWHERE/.test(signs) &&
+            !/\bas vacas?\b/.test(text) &&
+            !/#|MILK|TANK|PICKUP|DELIVER|PAYMENT|DISCOUNT|INVOICE|BUY/.test(asked))
+    );
+}
+
+export interface Trimmed {
+    kept: Clause[];
+    /** The signs of a period or a subject that only the remarks give. */
+    carried: string[];
+    /** What is kept asks about a subject and a period of its own, so the remarks can add nothing to it. */
+    standsAlone: boolean;
+}
+
+/**
+ * Leaves out remarks made around the question, as in "the truck broke down, how much did I deliver yesterday?".
+ * Undefined when they may say whose figures are meant.
+ */
+export function withoutAsides(clauses: Clause[]): Trimmed | undefined {
+    const remarks = remarksAmong(clauses);
+    const kept = clauses.filter(clause => !remarks.includes(clause));
+    const isOwn = isFirstPerson(kept.flatMap(clause => clause.words));
+    if (kept.length === 0) {
+        return undefined;
+    }
+    if (
+        !isOwn &&
+        (remarks.some(remark => mayNameTheOwner(remark, signsIn(kept))) || SOMEONE_DID.test(textOf(...kept)))
+    ) {
+        return undefined;
+    }
+    const [signs, aside] = [signsIn(kept), signsIn(remarks)];
+    const [hasTime, hasSubject] = [TIME.test(signs), TOPIC.test(signs)];
+    const datesIt = !hasTime && (TIME.test(aside) || /VAGUE/.test(aside));
+    // A question that needs a period must find it in the remarks, and one that needs none must not.
+    if (!hasTime && datesIt === NEEDS_NO_PERIOD.test(signs)) {
+        return undefined;
+    }
+    // A remark that completes the question is part of it, so whatever else it says about the figure counts too.
+    const isMissing = (sign: string): boolean =>
+        (datesIt || !hasSubject) &&
+        (sign === 'VAGUE' || !OFF_THE_SUBJECT.test(sign)) &&
+        (datesIt || !(TIME.test(sign) || SHAPES_A_TIME.test(sign))) &&
+        !(hasSubject && TOPIC.test(sign));
+    const asks = kept.some(clause => ASKS.test(textOf(clause)) && SUBJECT.test(clause.signs));
+    const standsAlone = asks && hasTime && !TIME.test(aside) && !QUALIFIER.test(aside);
+    return {kept, carried: aside.split(' ').filter(isMissing), standsAlone};
+}
