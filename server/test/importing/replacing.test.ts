@@ -261,6 +261,15 @@ test('a number that fits a CPF and a CNPJ is the member, else a CPF, and a probl
     expect((await send(delivery)).problems).toMatchObject([{message: saying('escreva o número completo')}]);
 });
 
+test('a CPF padded to the width of a CNPJ is the member', async () => {
+    await send({
+        'a.csv': csv('cpf_cnpj;data;turno;litros', ...[JOAO, CONCEICAO].map(cpf => `000${cpf};01/11/2026;M;58`)),
+    });
+    expect((await stored()).deliveries).toMatchObject([{taxId: JOAO}, {taxId: CONCEICAO}]);
+    await send({'a.csv': csv('cpf_cnpj;nome', '00052998224725;Ana')});
+    expect((await stored()).producers).toContainEqual({taxId: '52998224725', name: 'Ana', fiscalModule: false});
+});
+
 describe('the API', () => {
     const delivery = {taxId: '004.587.123-02', date: '2026-11-01', shift: 'morning', liters: 58};
 

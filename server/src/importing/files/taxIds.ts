@@ -2,9 +2,12 @@ import {CNPJ_LENGTH, CPF_LENGTH, formatTaxId, isValidTaxId, normalizeTaxId} from
 import {Illegible} from './findings';
 import {readCode} from './numbers';
 
+/** A field as wide as a CNPJ pads a CPF with zeros. A real CNPJ that starts so has a low branch number: `/0001`. */
+const PADDED_CPF = /^000(?!\d{5}000)(\d{11})$/;
+
 /** The numbers that the text could be, given that a spreadsheet eats leading zeros. A CPF comes first. */
 export function taxIdsFitting(text: string): string[] {
-    const code = readCode(text);
+    const code = readCode(text).replace(PADDED_CPF, '$1');
     const given = normalizeTaxId(code);
     const masked = /-\d\d$/.test(code) && isValidTaxId(given);
     const padded = masked ? [given] : [CPF_LENGTH, CNPJ_LENGTH].map(length => given.padStart(length, '0'));
