@@ -2,7 +2,7 @@ import {isFirstPerson, type Clause} from './clauses';
 import {SUBJECT} from './signs';
 
 const ASKS =
-    /^(quant[oa]s?|qual|quais|how|what|me (diz|diga|fala|passa|mostra)|(queria|quero|preciso) (saber|ver)|tell me)\b/;
+    /^(e |and )?(quant[oa]s?|qual|quais|que (dia|temperatura)|(ve|veja|olha|confere) (ai|pra mim|se)|how|what|me (diz|diga|fala|passa|mostra)|(queria|quero|preciso) (saber|ver|ter)|tell me)\b/;
 /** A clause that starts like this narrows the question: "só da vaca malhada", "during the drought". */
 const NARROWS =
     /^((e|mas|and|but|la) )?(de|d[oa]s?|em|n[oa]s?|n?aquel[ea]|com|sem|so|somente|apenas|por|pel[oa]|desde|ate|durante|antes|depois|quando|enquanto|menos|contando|in|on|at|for|of|from|with|without|only|just|not|during|before|after|when|while|since|until)\b/;
@@ -17,7 +17,8 @@ const OFF_THE_SUBJECT = /\?|\b(PERSON|NOTKEPT|ELSEWHERE|VAGUE|NOT|WHY|FUTURE|TOM
 const QUALIFIER = /\b(MORNING|AFTERNOON|AVERAGE|PERDAY|GROSS|NET|STORE)\b/;
 const NAME = /#(?!\?)/;
 const TOPIC = new RegExp(`${SUBJECT.source}|${NAME.source}`);
-const NEEDS_NO_NAME = /#(?!\?)|\b(DELIVER|MILK|TEMPERATURE|GROSS|NET|PAYMENT|ESTIMATE|INCOME)\b/;
+const NEEDS_NO_NAME = /#(?!\?)|\b(DELIVER|MILK|AVERAGE|TEMPERATURE|GROSS|NET|FUTURE|ESTIMATE|INCOME)\b/;
+const TAKES_A_NAME = /SPEND|BUY|DISCOUNT|BONUS|PRICE|PERLITER|INVOICE|PAY\b/;
 const TIME =
     /\b(TODAY|YESTERDAY|TOMORROW|DAYS?|WEEKS?|WEEKEND|FORTNIGHT|MONTHS?|QUARTER|SEMESTER|YEARS?|LAST|[DMW]\d+|\d+)\b/;
 const SHAPES_A_TIME = /^(THIS|THE|PAST2?|AGO|NEXT|SINCE|UNTIL|TO|START|END|HALF|O\d+|MORNING|AFTERNOON|VAGUE)$/;
@@ -44,7 +45,7 @@ function remarksAmong(clauses: Clause[]): Clause[] {
             !ASKS.test(text) &&
             !NARROWS.test(text) &&
             !/\b(IF|EXCEPT)\b/.test(signs) &&
-            (!NAME.test(signs) || (tells && NEEDS_NO_NAME.test(asked)))
+            (!NAME.test(signs) || (tells && (NEEDS_NO_NAME.test(asked) || !TAKES_A_NAME.test(asked + signs))))
         );
     });
 }
@@ -53,12 +54,14 @@ function remarksAmong(clauses: Clause[]): Clause[] {
 function mayNameTheOwner(remark: Clause, asked: string): boolean {
     const [text, {signs}] = [textOf(remark), remark];
     const onlyMentions = HAS_A_VERB.test(text) && (SPEAKS_OF_SELF.test(text) || !SUBJECT.test(signs));
+    // Whoever did the milking, the milk is the farm's.
     return (
-        (/PERSON/.test(signs) && !onlyMentions && !INTRODUCES.test(text)) ||
-        (/PERSON|\?/.test(signs) && SOMEONE_DID.test(text) && !/\bquem tirou\b/.test(text)) ||
-        (/NOTKEPT|ELSEWHERE/.test(signs) &&
-            !/\bas vacas?\b/.test(text) &&
-            !/#|MILK|TANK|PICKUP|DELIVER|PAYMENT|DISCOUNT|INVOICE|BUY/.test(asked))
+        !/\bquem (tirou|ordenhou)\b/.test(text) &&
+        ((/PERSON/.test(signs) && !onlyMentions && !INTRODUCES.test(text)) ||
+            (/PERSON|\?/.test(signs) && SOMEONE_DID.test(text)) ||
+            (/NOTKEPT|ELSEWHERE/.test(signs) &&
+                !/\bd?as vacas?\b/.test(text) &&
+                !/#|MILK|TANK|PICKUP|DELIVER|PAYMENT|DISCOUNT|INVOICE|BUY/.test(asked)))
     );
 }
 
@@ -66,7 +69,7 @@ export interface Trimmed {
     kept: Clause[];
     /** The signs of a period or a subject that only the remarks give. */
     carried: string[];
-    /** What is kept asks about a subject and a period of its own, so the remarks can add nothing to it. */
+    /** What is kept asks about a subject of its own, so the remarks can add nothing beyond what is carried. */
     standsAlone: boolean;
 }
 
@@ -99,8 +102,15 @@ export function withoutAsides(clauses: Clause[]): Trimmed | undefined {
         (datesIt || !hasSubject) &&
         (sign === 'VAGUE' || !OFF_THE_SUBJECT.test(sign)) &&
         (datesIt || !(TIME.test(sign) || SHAPES_A_TIME.test(sign))) &&
-        !(hasSubject && TOPIC.test(sign));
+        !(hasSubject && (TOPIC.test(sign) || sign === 'SELL'));
     const asks = kept.some(clause => ASKS.test(textOf(clause)) && SUBJECT.test(clause.signs));
-    const standsAlone = asks && hasTime && !TIME.test(aside) && !QUALIFIER.test(aside);
+    const standsAlone = asks && (datesIt || (hasTime && !TIME.test(aside) && !QUALIFIER.test(aside)));
     return {kept, carried: aside.split(' ').filter(isMissing), standsAlone};
+}
+
+/** Unknown words before a dated question about "my" figures are a greeting: nothing is left for them to decide. */
+export function withoutGreeting(signs: string, firstPerson: boolean): string {
+    return firstPerson && TIME.test(signs) && !TAKES_A_NAME.test(signs)
+        ? signs.replace(/^(\?\S+ )+(?=HOW|WHICH|MILK|LITERS|PAYMENT|TEMPERATURE)/, '')
+        : signs;
 }

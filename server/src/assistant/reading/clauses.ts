@@ -5,9 +5,20 @@ export interface Clause {
     signs: string;
 }
 
-/** Dictation has no punctuation, so a clause also starts at a question word or a reason. */
-const CLAUSE_START =
-    /(?<!\b(?:a|(?<!(?:ideia|nocao) )de|em|por|pra|para)) (?=(?:quant[oa]s?|qual|quais|how|what|porque|because|pois|e que|que (?:eu )?(?:preciso|quero|tenho que)|(?:pra|para) (?:eu|mim|poder|levar|mostrar|pagar|arrumar|consertar|tratar|fazer|apresentar|comprar|usar)|so i|me (?:diz|diga|fala|passa|mostra)|(?:queria|quero|preciso) (?:saber|ver)|e (?:queria|quero|preciso)|and (?:i )?(?:need|want)|tell me|(?:can|could) you) )/;
+const QUESTION_WORD = 'quant[oa]s?|qual|quais|que temperatura|how|what';
+const REASON =
+    'porque|because|pois|e que|so i|que (?:eu )?(?:preciso|quero|tenho que)|' +
+    '(?:pra|para) (?:eu|mim|poder|levar|mostrar|pagar|arrumar|consertar|tratar|fazer|apresentar|comprar|usar)';
+const REQUEST =
+    'me (?:diz|diga|fala|passa|mostra)|(?:queria|quero|preciso) (?:saber|ver)|e (?:queria|quero|preciso)|' +
+    '(?:ve|veja|olha|confere) (?:ai|se)|and (?:i )?(?:need|want)|tell me|(?:can|could) you';
+const PREPOSITION = 'a|(?<!(?:ideia|nocao|base) )de|com|em|por|pra|para';
+const ASKED_FOR = 'pediu|pediram|pedindo|(?:asked|asking) for';
+
+/** Dictation has no punctuation, so a clause also starts at a question, a reason, or what somebody asked for. */
+const CLAUSE_START = new RegExp(
+    `(?<!\\b(?:${PREPOSITION})) (?=(?:${QUESTION_WORD}|${REASON}|${REQUEST}) )|(?<=\\b(?:${ASKED_FOR})) `,
+);
 const CLIPPED_GREETING = /^\s*((dia|tarde|noite|morning|afternoon|evening)\s*[,!]|(ô|oi|ei) (meu filho|minha filha))/i;
 const THING = /#|\b(PICKUP|MILK|TANK|INVOICE|STATEMENT|COOPERATIVE)\b/;
 const PRONOUN = /^[dn]?el[ea] (?!receb|ganh|gast|compr|entreg|produz|vend|vai )/;

@@ -80,7 +80,9 @@ function readStatistic(clues: Clues, request: Request): void {
 function readPick(clues: Clues, request: Request): void {
     const {subject, periods, statistic, threshold} = request;
     const [sign, count] = clues.takeAll(/\b(?:LASTS?|FIRSTS|O1)\b(?: [1-9]\d?(?= |$))?/)[0]?.split(' ') ?? [];
-    if (sign) {
+    if (sign && !count && clues.said('PICKUP') && periods.some(({first, last}) => first === last)) {
+        request.shift ??= sign.startsWith('LAST') ? 'afternoon' : 'morning';
+    } else if (sign) {
         request.pick = {
             from: sign.startsWith('LAST') ? 'end' : 'start',
             count: Number(count ?? (sign.endsWith('S') ? 3 : 1)),

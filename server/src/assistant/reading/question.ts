@@ -1,7 +1,7 @@
 import type {IsoDate} from '../../../../domain/entities';
 import {overlap, type Period} from '../period';
 import type {Declined, Language, Request} from '../request';
-import {withoutAsides} from './asides';
+import {withoutAsides, withoutGreeting} from './asides';
 import {clausesOf, isFirstPerson, withoutPronounsOfThings} from './clauses';
 import {readIntent, type Setting} from './intent';
 import type {Names} from './names';
@@ -102,7 +102,8 @@ export function readQuestion(
     const read = (kept: typeof clauses, carried: string[] = []): Request[] | Declined => {
         const words = kept.flatMap(clause => clause.words);
         const signs = [signsFor(words), ...carried].join(' ');
-        return readSigns(signs, {today, names, firstPerson: isFirstPerson(words)});
+        const firstPerson = isFirstPerson(words);
+        return readSigns(withoutGreeting(signs, firstPerson), {today, names, firstPerson});
     };
     const whole = read(clauses);
     const trimmed = withoutAsides(clauses);

@@ -44,7 +44,7 @@ export const PORTUGUESE: Record<string, string> = {
     'O2 WEEK': 'segunda_semana',
     'O4 WEEK': 'quarta_semana',
     FIRSTS: 'primeiros primeiras',
-    DAY: 'dia',
+    DAY: 'dia em_1|um_dia em_1|um_so|unico_dia num_so|unico_dia',
     DAYS: 'dias',
     WEEK: 'semana',
     WEEKS: 'semanas',
@@ -233,7 +233,9 @@ export const PORTUGUESE: Record<string, string> = {
         amigo|amiga|patrao|parceiro|companheiro|pessoal|voce_entregou|tirou|produziu|recebeu|ganhou|gastou|comprou|ganha
         entregou|tirou|produziu|recebeu|ganhou|gastou|comprou_o|meu|minha_amigo|amiga|patrao|parceiro|pessoal vizinhas
         sobrinha neta patroa funcionario empregado peao vaqueiro caseiro retireiro meeiro arrendatario colega colegas
-        concorrente fazendeiros municipio`,
+        concorrente fazendeiros municipio povo turma galera
+        o|do|pro_pessoal|rapaz|moco|homem|home|menino|guri|pia|amigo|patrao|parceiro|companheiro|cumpadi
+        a|da|pra_moca|menina|guria|amiga|dona|sinha do|pro_seu|senhor|sinho`,
     NOTKEPT: `vaca vacas rebanho gado boi bois novilha novilhas bezerro bezerros bezerra bezerras animais cabeca cabecas
         arroba pasto hectare hectares acidez crioscopia lucro lucrei prejuizo descartado descarte azedo azedou perdi
         condenado dolar dolares euro euros cabra saldo|tenho_no|do_banco saldo_bancario conta_corrente|bancaria poupanca
@@ -252,6 +254,10 @@ export const PORTUGUESE: Record<string, string> = {
 
     'TO PAST': 'o|no|do|pro_passado|anterior na|da|pra_passada|anterior',
 
+    '#carrapaticida': 'remedio|veneno_de|pra|para|do_carrapato',
+    '#vermifugo': 'remedio_de|pra|para|do_verme',
+    '#sal': 'sal_do|de_gado sal_das_vacas',
+    '#racao': 'racao_do|de_gado racao_das_vacas',
     'BONUS #volume': 'bonificacao|bonus|premio_de|por|do_volume',
 };
 
@@ -315,8 +321,8 @@ export const PORTUGUESE_CHATTER = `
     acerca perante mediante proprio propria particular individual inteiros inteirinho todinho todinha corrido corridos
     global consolidado geralzao dona sinha sinho nego vei mermao gentil educado eba oba ihh ih hmm ahn aham uhum
     pois_e olhe oia espia repara vem_ca tenha bencao fica_com_deus deus_te|lhe_pague abracos beijo agradecemos
-    brigadao calendario as|nas|das_2_ordenhas|coletas|entregas|tiradas pras_vacas pro_gado e_o_seguinte custeio
-    demais_da_conta sindicato tecnico veterinario agronomo egua faca pronaf pra|para_aposentadoria ta|esta|anda_me_cobrando_o|a vem_aqui parar governo uma|1|na_base_de dificil facil dava davam vinha vinham saia saiam fazia ia
+    brigadao calendario as|nas|das_2_ordenhas|coletas|entregas|tiradas pras_vacas pro_gado que_as_vacas|vaca e_o_seguinte custeio
+    demais_da_conta sindicato tecnico veterinario agronomo egua faca informe_o|a|qual|quanto|quantos|meu|minha pronaf pra|para_aposentadoria ta|esta|anda_me_cobrando_o|a vem_aqui parar governo uma|1|na_base_de dificil facil dava davam vinha vinham saia saiam fazia ia
     tavam`;
 
 /** How words are shortened on a phone, or written as they sound. */
@@ -358,7 +364,7 @@ export const SHORTHAND: Record<string, string> = {
     meu: 'mew',
     minha: 'mha miha minh',
     vou: 'vo',
-    voce: 'vc vcs ce oce',
+    voce: 'vc vcs ce ces oce oces',
     senhor: 'sr',
     tambem: 'tb tbm',
     tudo: 'td',
