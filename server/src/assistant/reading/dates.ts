@@ -60,6 +60,12 @@ const WRITTEN_DATES: Rule[] = [
     ['((?:19|20)\\d\\d)(?! (?:LITERS|MONEY)$)', 'Y$1'],
     ['(M\\d+) (Y\\d+ (?:(?:AND|OR|COMPARE|THAN) )?)(Y\\d+)', '$1 $2$1 $3'],
     [`(THIS ${UNIT}(?: \\S+)* (?:AND|OR|THAN|COMPARE|TO)) (?:PAST|LAST$)`, '$1 $2 PAST'],
+    [`(${UNIT} PAST(?: \\S+)*) (?<!${UNIT} )PAST2`, '$1 COMPARE $2 PAST2'],
+    // "O mês anterior" is last month only when no other month was named.
+    ['(?<=(?:M\\d+|MONTH PAST|LAST MONTH) .*)(?:THAN |TO |THE )*MONTH PRIOR', 'COMPARE'],
+    ['(?<=Y\\d+ .*)(?<!M\\d+ .*)(?:THAN |TO |THE )*YEAR PRIOR', 'COMPARE'],
+    ['(?<=(?:[MY]\\d+|PAST|LAST) .*)PRIOR|PRIOR(?=.* [MY]\\d+)', 'VAGUE'],
+    ['PRIOR', 'PAST'],
     ['YEAR ([23]\\d)', fullYear],
     ['MONTH 0?(\\d|1[0-2])', 'M$1'],
     ['DAY (\\d\\d?) 0?(\\d|1[0-2])(?! (?:AND|\\d+|M\\d+))', 'DAY $1 M$2'],

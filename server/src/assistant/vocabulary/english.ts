@@ -51,6 +51,9 @@ export const ENGLISH: Record<string, string> = {
     PAST2: 'before_last',
     LAST: 'last latest past previous recent newest most_recent|recently',
     'LAST STATEMENT': 'last|latest_closed_month',
+    'WEEK PRIOR': 'previous|prior_week',
+    'MONTH PRIOR': 'previous|prior_month',
+    'YEAR PRIOR': 'previous|prior_year',
     'LAST WEEK': 'last_weeks',
     'LAST MONTH': 'last_months',
     'LAST YEAR': 'last_years',
@@ -88,6 +91,7 @@ export const ENGLISH: Record<string, string> = {
     AVERAGE: 'average avg mean averaging averaged',
     MORE: `more most best highest biggest largest maximum max peak top higher better bigger most_expensive strongest
         greatest priciest`,
+    'MORE DAY': 'record_day',
     LESS: 'less least worst lowest smallest minimum min fewest fewer lower worse weakest cheapest poorest slowest',
     'MORE TEMPERATURE': 'warmest hottest',
     'LESS TEMPERATURE': 'coldest coolest',
@@ -191,7 +195,7 @@ export const ENGLISH_CHATTER = `
     looks shaping shape_up adds added amounted totaled totalled tally measure reported posted entered
     showed shows says said according own myself ours place property operation
     one_more_thing|question by_the_way btw lol hmm huh yo sup wow awesome perfect lovely brilliant goodbye bye
-    only alone excuse pardon bother go|gone|went|come|came_through`;
+    barbed only alone excuse pardon bother go|gone|went|come|came_through`;
 
 /** The commonest of the names in goods.ts, which tell the language of a question as short as "freight jan". */
 export const ENGLISH_NAMES = /^(feed|freight|haulage|advance|salt|vaccines?|health|quality)$/;

@@ -12,7 +12,7 @@ export const COMMON_NAMES = {
         ferramenta|tool cafe|coffee queijo|cheese lactacao|lactation aftosa mastite|mastitis`,
     line: `funrural|fundorural frete|carreto|transporte|freight|transport|haulage|hauling|shipping
         adiantamento|vale|adiantado|advance senar inss imposto|tax|taxes taxa|fee emprestimo|financiamento|loan parcela|instalment
-        cota|quota capital mensalidade|membership contribuicao|contribution seguro|insurance plano|plan saude|health
+        cota|quota|share capital mensalidade|membership contribuicao|contribution seguro|insurance plano|plan saude|health
         assistencia|assistance tecnica|technical veterinario|veterinaria|vet|veterinary inseminacao|insemination
         sindicato|union juro|interest multa|penalidade|penalty energia|electricity`,
     /** Measures of the milk itself, which the records know only as the reason for a bonus or a discount. */

@@ -67,7 +67,8 @@ export const PORTUGUESE: Record<string, string> = {
     'TODAY MORNING': 'esta|essa|nesta|nessa|desta|dessa_manha agora_cedo agora_de|pela_manha',
     'TODAY AFTERNOON': 'esta|essa|nesta|nessa|desta|dessa_tarde agora_a|de_tarde',
     NOW: 'agora atual atualmente corrente vigente no|nesse|neste_momento hoje_em_dia em_curso|andamento',
-    PAST: 'passado passada anterior que_passou|acabou|terminou que_se_passou findo que_passo',
+    PAST: 'passado passada que_passou|acabou|terminou que_se_passou findo que_passo',
+    PRIOR: 'anterior',
     'WEEK PAST': 'sem_passada',
     PAST2: 'retrasado retrasada',
     LAST: 'ultimo ultima derradeiro derradeira recente mais_recente|nova|novo',
@@ -89,7 +90,7 @@ export const PORTUGUESE: Record<string, string> = {
     END: 'fim final',
     'SAME MONTH': 'mesmo_mes',
     EVER: 'desde_sempre todos_os_tempos na|da_vida da_historia desde_que_entrei|comecei',
-    SOMETIME: 'naquele|daquele|nesse|desse_dia periodo vez intervalo ocasiao',
+    SOMETIME: 'naquele|daquele|aquele_dia|mes nesse|desse_dia periodo vez intervalo ocasiao',
     // Harmless before a thing, as in "aquele arame", and vague before anything else.
     THAT: 'aquele aquela naquele naquela daquele daquela',
     VAGUE: `antes depois apos seguinte penultimo penultima antepenultimo vespera meados meio noite madrugada safra
@@ -121,7 +122,7 @@ export const PORTUGUESE: Record<string, string> = {
         campeao`,
     'MORE EVER': 'recorde record',
     LESS: 'menos menor pior minimo minima mais_baixo|baixa|barato|barata|fraco|fraca|ruim mais_magro|pouco',
-    'MORE TEMPERATURE': 'mais_quente mais_esquentou esquentou_mais',
+    'MORE TEMPERATURE': 'ate_quantos_graus mais_quente mais_esquentou esquentou_mais',
     'LESS TEMPERATURE': 'mais_frio|fria|gelado|gelada',
     ABOVE: 'acima mais_de superior_a passou|passei|passaram|passando_de|dos|do ultrapassar*',
     BELOW: 'abaixo menos_de inferior_a',
@@ -190,7 +191,8 @@ export const PORTUGUESE: Record<string, string> = {
         expectativa esperar espero esperado provavel projetado se_o_mes_fechasse|acabasse|terminasse|fechar_hoje|agora
         se_fechasse|fechar_hoje|agora`,
     MONEY: 'reais real dinheiro grana valor valores conto contos pila r$ centavos dindin bufunfa trocado mangos',
-    DISCOUNT: `desconto descontos descontar* deducao deducoes deduzir* abater* abatimento abatimentos tiraram retido
+    DISCOUNT: `contribuicao_do|ao|pro
+        desconto descontos descontar* deducao deducoes deduzir* abater* abatimento abatimentos tiraram retido
         retiveram retencao retencoes cobrar* cobranca comeram cortaram segurou seguraram reteve retidos retida comeu
         debitado debitaram debitou subtraido encargos mordida perdi_em|de|com_desconto|descontos cooperativa_me_tirou
         tirou|tirado_do|da_meu|minha_pagamento|cheque|acerto|folha`,
@@ -256,6 +258,7 @@ export const PORTUGUESE: Record<string, string> = {
 
     '#carrapaticida': 'remedio|veneno_de|pra|para|do_carrapato',
     '#vermifugo': 'remedio_de|pra|para|do_verme',
+    '#saude': 'convenio convenio_medico',
     '#sal': 'sal_do|de_gado sal_das_vacas',
     '#racao': 'racao_do|de_gado racao_das_vacas',
     'BONUS #volume': 'bonificacao|bonus|premio_de|por|do_volume',
@@ -321,7 +324,7 @@ export const PORTUGUESE_CHATTER = `
     acerca perante mediante proprio propria particular individual inteiros inteirinho todinho todinha corrido corridos
     global consolidado geralzao dona sinha sinho nego vei mermao gentil educado eba oba ihh ih hmm ahn aham uhum
     pois_e olhe oia espia repara vem_ca tenha bencao fica_com_deus deus_te|lhe_pague abracos beijo agradecemos
-    brigadao calendario as|nas|das_2_ordenhas|coletas|entregas|tiradas pras_vacas pro_gado que_as_vacas|vaca e_o_seguinte custeio
+    brigadao calendario as|nas|das_2_ordenhas|coletas|entregas|tiradas pras_vacas somando|juntando_todos_os_meses ponho perdi_o|a_papel|papelzinho|caderneta|caderno|conta pro_gado que_as_vacas|vaca e_o_seguinte custeio
     demais_da_conta sindicato tecnico veterinario agronomo egua faca informe_o|a|qual|quanto|quantos|meu|minha pronaf pra|para_aposentadoria ta|esta|anda_me_cobrando_o|a vem_aqui parar governo uma|1|na_base_de dificil facil dava davam vinha vinham saia saiam fazia ia
     tavam`;
 
