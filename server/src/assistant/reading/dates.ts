@@ -56,7 +56,7 @@ const WRITTEN_DATES: Rule[] = [
     ['0?(\\d\\d?)/0?(\\d\\d?)/(\\d\\d|\\d{4})', (day, month, year) => `D${day} M${month} ${fullYear(year)}`],
     ['0?(\\d\\d?)/0?(\\d|1[0-2])', 'D$1 M$2'],
     ['(?<!DAY )0?(\\d\\d?)/(\\d{4}|[23]\\d)', (month, year) => `M${month} ${fullYear(year)}`],
-    ['(?<=M\\d+ )(20\\d\\d)', 'Y$1'],
+    ['(?<=(?:M\\d+|20\\d\\d(?: \\S+)*) )(20\\d\\d)', 'Y$1'],
     ['((?:19|20)\\d\\d)(?! (?:LITERS|MONEY)$)', 'Y$1'],
     ['(M\\d+) (Y\\d+ (?:(?:AND|OR|COMPARE|THAN) )?)(Y\\d+)', '$1 $2$1 $3'],
     [`(THIS ${UNIT}(?: \\S+)* (?:AND|OR|THAN|COMPARE|TO)) (?:PAST|LAST$)`, '$1 $2 PAST'],

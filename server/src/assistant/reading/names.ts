@@ -28,9 +28,13 @@ function senseOf(word: string): string {
     return COMMON.get(singular(word))?.entry ?? singular(word);
 }
 
+/** Beside another word these add nothing: "a taxa do Senar" is the line called "Senar". */
+const ANY_CHARGE = /^(taxa|imposto|contribuicao|fee|tax|contribution)$/;
+
 export function isCalled(label: string, name: Name): boolean {
     const senses = wordsOf(label).map(senseOf);
-    return name.every(word => senses.includes(senseOf(word)));
+    const telling = name.filter(word => !ANY_CHARGE.test(word));
+    return (telling.length > 0 ? telling : name).every(word => senses.includes(senseOf(word)));
 }
 
 export function isGrade(name: Name): boolean {

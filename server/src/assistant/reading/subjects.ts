@@ -134,7 +134,7 @@ const payment: Reader = (clues, periods) => {
     return {subject: wantsAll && !clues.said('MORE LESS AVERAGE COMPARE ESTIMATE') ? 'statement' : 'net'};
 };
 
-const production: Reader = clues => {
+const production: Reader = (clues, periods) => {
     const isRanking = clues.said('AVERAGE') || (clues.said('MORE LESS') && clues.said('DAY MONTH SHIFT EVER'));
     if (!clues.take('LITERS DELIVER PICKUP') && !isRanking && !(clues.said('TANK') && clues.said('HOWMUCH'))) {
         return undefined;
@@ -142,7 +142,11 @@ const production: Reader = clues => {
     if (clues.said('TANK') && clues.said('NOW')) {
         return 'notKept';
     }
-    clues.take('TANK SELL STATEMENT CLOSED PAYMENT PAY INCOME WHEN');
+    clues.take('TANK SELL INCOME WHEN');
+    // The liters of "the last statement" are not those of the last pickup.
+    if (clues.take('STATEMENT CLOSED PAYMENT PAY') && periods.length === 0) {
+        return {subject: 'statement'};
+    }
     if (clues.said('DAY DAYS TIMES WHEN') && clues.take('NOT')) {
         clues.take('DAY DAYS');
         return {subject: 'missedDays'};

@@ -7,6 +7,7 @@ function withoutSymbols(text: string): string {
         .replace(/\bn\.?\s?[º°]|#(?=\d)|\bn\.? (?=\d)/g, ' numero ')
         .replace(/[º°]\s?c\b|(?<=\d)c\b|(?<=(?:de|above|over) [2-9])°/g, ' celsius ')
         .replace(/°/g, 'o')
+        .replace(/(?<=^|\s)[ôó](?=\s)/g, 'oi')
         .replace(/(?<=[$\p{L}]) ?\/ ?(?=(?:l|lt|litro|dia|m[eê]s)\b)/gu, ' por ')
         .normalize('NFKD')
         .replace(/\p{M}|\p{Cf}/gu, '')

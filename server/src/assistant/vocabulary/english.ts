@@ -195,7 +195,7 @@ export const ENGLISH_CHATTER = `
     looks shaping shape_up adds added amounted totaled totalled tally measure reported posted entered
     showed shows says said according own myself ours place property operation
     one_more_thing|question by_the_way btw lol hmm huh yo sup wow awesome perfect lovely brilliant goodbye bye
-    barbed only alone excuse pardon bother go|gone|went|come|came_through`;
+    split i_end|finish|ended|finished barbed only alone excuse pardon bother go|gone|went|come|came_through`;
 
 /** The commonest of the names in goods.ts, which tell the language of a question as short as "freight jan". */
 export const ENGLISH_NAMES = /^(feed|freight|haulage|advance|salt|vaccines?|health|quality)$/;

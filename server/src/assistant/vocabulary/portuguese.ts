@@ -131,7 +131,7 @@ export const PORTUGUESE: Record<string, string> = {
         mais_ou_menos_do|leite_que`,
     COMPARE: `comparar* comparacao comparativo diferenca versus vs x contra aumentar* aumento diminuiu diminui
         diminuiram subir* baixou abaixou melhorar* piorar* crescer* variacao variou mudou queda a_mais|menos desceu
-        descer reduziu reducao evoluiu evolucao crescimento superou igual empatou`,
+        descer reduziu reducao evoluiu evolucao crescimento superou igual empatou lado_a_lado bota|poe|coloca_lado_a_lado`,
     // Its price, or how much of it there was.
     'PRICE COMPARE AND LITERS COMPARE': 'o_leite_subiu|baixou|abaixou|aumentou',
     FELL: 'caiu cairam caindo',
@@ -163,7 +163,8 @@ export const PORTUGUESE: Record<string, string> = {
     LIMIT: `limite permitido ideal padrao normal recomendado alta alto problema problemas
         fora_do_padrao|limite|normal|ideal aceitavel adequado adequada elevada elevado anormal`,
     TANK: 'tanque',
-    PRICE: `preco precos cotacao custar* unitario a_como a_quanto quanto_ta|esta|anda_o_leite quanto_que_ta|esta_o_leite
+    PRICE: `valia
+        preco precos cotacao custar* unitario a_como a_quanto quanto_ta|esta|anda_o_leite quanto_que_ta|esta_o_leite
         pagando|valendo_o|no|pelo_leite tabela preco|valor_base cotado`,
     PERLITER: 'o|do|no|por|pelo|cada|meu|ao|um_litro o|do|no|por|pelo|cada|meu|um_litro_de_leite',
     GROSS: `bruto bruta brutos faturar* faturamento sem_desconto|descontos|descontar sem_os|o_descontos|desconto
@@ -296,7 +297,7 @@ export const PORTUGUESE_CHATTER = `
     tudo todo toda todos todas inteiro inteira completo completa geral tanto muito muita pouco algum alguma alguns
     algumas algo nada nenhum nenhuma cada cade banco contador contadora gerente fazenda sitio roca propriedade chacara
     casa curral os|nos|dos_2_turnos na|pra|para|pela_cooperativa|coop para|com_a_cooperativa pro|no_laticinio
-    minhas|as_vacas_deram|produziram|renderam de_todos_os valendo vamos bora kk rs haha daqui dai nisso le ler leia
+    minhas|as_vacas|vaca_deram|deu|produziram|renderam de_todos_os valendo vamos bora kk rs haha daqui dai nisso le ler leia
     repete repetir descobrir procura procurar* acompanhar entender entendi conhecer ouvir escuta escute avisa avisar
     apresentar* exibir indica indicar apontar* computado contabilizado contabilizaram apurado alcancar* resultar*
     resultado obtive obtido realizado realizada realizadas efetuado efetuada efetuadas ocorreu aconteceu praticado
