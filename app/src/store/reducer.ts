@@ -5,7 +5,7 @@ import {issuanceSlice} from './issuance/slice';
 import {linkSlice} from './link/slice';
 import {privacySlice} from './privacy/slice';
 import {recordsSlice} from './records/slice';
-import {accountAttached, sessionSlice, wipeStarted} from './session/slice';
+import {accountAttached, sessionSlice, startedOver, wipeStarted} from './session/slice';
 
 const slices = combineSlices(
     linkSlice,
@@ -23,6 +23,9 @@ export type RootState = ReturnType<typeof slices>;
 export function reducer(state: RootState | undefined, action: UnknownAction): RootState {
     if (wipeStarted.match(action)) {
         return slices({link: state?.link, privacy: state?.privacy}, action);
+    }
+    if (startedOver.match(action)) {
+        return slices({link: state?.link}, action);
     }
     return slices(accountAttached.match(action) ? {link: state?.link, session: state?.session} : state, action);
 }

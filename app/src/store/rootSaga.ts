@@ -1,14 +1,14 @@
-import {all, call, cancel, fork, put, take, takeLatest} from 'typed-redux-saga';
+import {all, call, cancel, delay, fork, put, take, takeLatest} from 'typed-redux-saga';
 import {assistantSaga} from './assistant/saga';
 import {documentsSaga} from './documents/saga';
-import {getServices, getState, type Saga} from './effects';
+import {getServices, getState, getVault, type Saga} from './effects';
 import {issuanceSaga} from './issuance/saga';
 import {linkSaga} from './link/saga';
 import {privacySaga} from './privacy/saga';
 import {recordsSaga} from './records/saga';
 import {endServerSession, wipePhone} from './session/forget';
 import {sessionSaga} from './session/saga';
-import {accountAttached, forgetRequested, wipeStarted} from './session/slice';
+import {accountAttached, forgetRequested, startedOver, wipeStarted} from './session/slice';
 
 /** The features that keep something for one producer, each on that producer's shelf. */
 function* producerSagas({payload: producerId}: ReturnType<typeof accountAttached>): Saga {
@@ -21,7 +21,7 @@ function* untilForgotten(): Saga {
     yield* all([call(privacySaga), call(sessionSaga)]);
 }
 
-export function* rootSaga(): Saga {
+function* everySaga(): Saga {
     yield* fork(linkSaga);
     while (true) {
         const work = yield* fork(untilForgotten);
@@ -31,5 +31,22 @@ export function* rootSaga(): Saga {
         yield* fork(endServerSession, (yield* getState()).session.token);
         yield* put(wipeStarted());
         yield* wipePhone();
+    }
+}
+
+/**
+ * One uncaught error ends every saga, which would leave screens that never refresh or lock. Reopening would not help,
+ * since Android keeps the JavaScript alive. So the app starts over from what is saved, as at a launch.
+ */
+export function* rootSaga(): Saga {
+    while (true) {
+        try {
+            yield* call(everySaga);
+        } catch (error) {
+            console.error(error);
+            (yield* getVault()).password = null;
+            yield* put(startedOver());
+            yield* delay((yield* getServices()).timing.firstRetry);
+        }
     }
 }

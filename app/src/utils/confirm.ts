@@ -1,5 +1,6 @@
 import {Alert} from 'react-native';
 import {commonText} from '../locales/common';
+import {unlessLockedSince} from './navigation';
 
 interface Question {
     title: string;
@@ -11,6 +12,6 @@ interface Question {
 export function confirmFirst({title, message, action}: Question, onConfirm: () => void): void {
     Alert.alert(title, message, [
         {text: commonText.cancel, style: 'cancel'},
-        {text: action, style: 'destructive', onPress: onConfirm},
+        {text: action, style: 'destructive', onPress: unlessLockedSince(onConfirm)},
     ]);
 }

@@ -136,3 +136,5 @@ export const accountAttached = createAction<string>('session/accountAttached');
 /** Ends the sign-in and wipes the phone: storage, keystore and files. */
 export const forgetRequested = createAction('session/forgetRequested');
 export const wipeStarted = createAction('session/wipeStarted');
+/** Empties the store, and nothing that is saved. */
+export const startedOver = createAction('session/startedOver');

@@ -13,7 +13,7 @@ import {useAppSelector} from '../../../store/hooks';
 import {formDropped, formEdited, keyOf, recordSubmitted, type RecordRef} from '../../../store/issuance/slice';
 import {selectCatalog} from '../../../store/records/selectors';
 import {confirmFirst} from '../../../utils/confirm';
-import {goBack, type ScreenProps} from '../../../utils/navigation';
+import {goBack, unlessLockedSince, type ScreenProps} from '../../../utils/navigation';
 import {useHardwareBack} from '../../../utils/useHardwareBack';
 import {TaskNotices} from '../TaskNotices';
 import {useTask} from '../useTask';
@@ -71,7 +71,7 @@ export default function RegistrationForm({componentId, kind, id}: ScreenProps & 
         }
         Alert.alert(text.leaveTitle, text.leaveWarning, [
             {text: commonText.cancel, style: 'cancel'},
-            {text: text.discard, style: 'destructive', onPress: discard},
+            {text: text.discard, style: 'destructive', onPress: unlessLockedSince(discard)},
             {text: text.keep, onPress: () => goBack(componentId)},
         ]);
     }
