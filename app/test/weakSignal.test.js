@@ -167,7 +167,14 @@ describe('with figures saved', () => {
 
 describe('two years of records', () => {
     test('a kill between pages keeps the pages that came, and Home is whole after the first', async () => {
-        const {taxId} = await member(farmSince('2025-02'));
+        // The deliveries alone would fit in one page.
+        const items = Array(30).fill({name: 'Ração para vacas em lactação', qty: 2, unit: 'sc', unitPrice: 89.9});
+        const purchases = monthsBetween('2025-02', '2026-12').map(month => ({
+            number: month,
+            date: `${month}-10`,
+            items,
+        }));
+        const {taxId} = await member({...farmSince('2025-02'), purchases});
         const second = link.hold('/sync', {after: 1});
         phone.launch();
         await enterNumberAndPassword(taxId);
@@ -250,11 +257,44 @@ describe('the date', () => {
         await pass(5 * MINUTE_MS);
         comeBack();
         await see(/^Updated at 23:5\d on 31\/12\/2026$/, 'Today', 'Fri, 01/01', 'Not updated yet');
-        await see('Thu, 31/12', '215 L', 'Estimate for January', 'Not updated yet');
+        await see('Thu, 31/12', '215 L', /^Up to 23:5\d$/, 'Estimate for January', 'Not updated yet');
         await tap(/^Today/);
         await see('January 2027', 'Not loaded yet');
 
         phone.setAirplaneMode(false);
         await see('No deliveries recorded yet');
     });
+});
+
+test('a new month is fetched at midnight, with the app left open', async () => {
+    await pass(-(12 * 60 + 3) * MINUTE_MS);
+    await signIn(await member(SMALL_FARM), {tick: 50});
+    await pass(5 * MINUTE_MS);
+    await see(/^Updated at 00:0\d$/, 'Today', 'Fri, 01/01', 'No pickup recorded');
+});
+
+test("Home does not pass off half of yesterday as the whole day, or an old estimate as today's", async () => {
+    const producer = await member(SMALL_FARM);
+    await deliverToday(producer, 100);
+    await signIn(producer);
+    await see('100 L', 'Yesterday', 'Thu, 31/12', '215 L', 'Estimate for January', 'R$ 250,00', /so far$/);
+
+    phone.setAirplaneMode(true);
+    await pass(DAY_MS);
+    await restart();
+    await see('Yesterday', 'Fri, 01/01', '100 L', /^Up to 12:0\d$/);
+    await see('R$ 250,00', 'Net, for the milk delivered up to 01/01/2027');
+});
+
+test('a refresh that the server refuses is told as its trouble, not as a wait', async () => {
+    const body = Buffer.from(JSON.stringify({code: 'invalid_request', message: 'Pedido inválido.'}));
+    link.fail(({reply}) => reply({status: 400, headers: {}, body}), {path: '/sync'});
+    phone.launch();
+    await enterNumberAndPassword((await member(SMALL_FARM)).taxId);
+    await see(TROUBLE, 'Not loaded yet');
+
+    link.mend();
+    await tap('Try again');
+    await see('215 L');
+    expect(shows(TROUBLE)).toBe(false);
 });

@@ -1,6 +1,7 @@
 import {describe, test} from 'vitest';
 import {farmSince, NOVEMBER, YESTERDAY} from '../../app/test/support/farm';
 import {faults} from '../../app/test/support/link';
+import {DAY_MS} from '../../domain/calendar';
 import {DISPLAYS, member, openApp, server} from './support/world';
 
 const LINES = [
@@ -136,8 +137,8 @@ describe.each(DISPLAYS)('legible at $width x $height, font scale $fontScale', di
 
         await app.tap('Voltar');
         await app.tap('Bloquear o aplicativo');
-        await app.page.clock.setFixedTime(Date.now() + 3 * 86_400_000);
-        server.advance(3 * 86_400_000);
+        await app.page.clock.setFixedTime(Date.now() + DAY_MS);
+        server.advance(DAY_MS);
         await app.unlock();
         await app.see(/de 01\/01\/2027/);
         await app.inspect('home-old');

@@ -5,7 +5,9 @@ import {space} from '../styles/theme';
 /** Long enough for a new message to be laid out. Of several that appear together, the first is shown. */
 const SETTLE_MS = 60;
 
-const RevealContext = createContext<(target: RefObject<View | null>) => void>(() => {});
+type Target = RefObject<View | null>;
+
+const RevealContext = createContext<(target: Target) => void>(() => {});
 
 const styles = StyleSheet.create({
     viewport: {flex: 1},
@@ -13,14 +15,15 @@ const styles = StyleSheet.create({
 });
 
 /** A ref for a view that is scrolled into sight whenever `reason` changes to something true. */
-export function useReveal(reason: unknown): RefObject<View | null> {
+export function useReveal(reason: unknown, sameViewAs?: Target): Target {
     const reveal = useContext(RevealContext);
-    const ref = useRef<View>(null);
+    const own = useRef<View>(null);
+    const ref = sameViewAs ?? own;
     useEffect(() => {
         if (reason) {
             reveal(ref);
         }
-    }, [reason, reveal]);
+    }, [reason, ref, reveal]);
     return ref;
 }
 
@@ -30,27 +33,39 @@ export function Page({children, ...props}: ScrollViewProps): ReactElement {
     const scroller = useRef<ScrollView>(null);
     const offset = useRef(0);
     const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
+    const revealed = useRef<Target>(undefined);
 
-    const reveal = useCallback((target: RefObject<View | null>) => {
-        timer.current ??= setTimeout(() => {
-            timer.current = undefined;
-            viewport.current?.measureInWindow((_left, top, _width, height) =>
-                target.current?.measureInWindow((_x, y, _targetWidth, targetHeight) => {
-                    const belowBottom = Math.max(0, y + targetHeight + space.s - (top + height));
-                    scroller.current?.scrollTo({y: offset.current + Math.min(belowBottom, y - top - space.s)});
-                }),
-            );
-        }, SETTLE_MS);
+    // Also when the page changes size, since the keyboard opens after its field was brought into sight.
+    const scrollToRevealed = useCallback(() => {
+        viewport.current?.measureInWindow((_left, top, _width, height) =>
+            revealed.current?.current?.measureInWindow((_x, y, _targetWidth, targetHeight) => {
+                const belowBottom = Math.max(0, y + targetHeight + space.s - (top + height));
+                const distance = Math.min(belowBottom, y - top - space.s);
+                if (distance !== 0) {
+                    scroller.current?.scrollTo({y: offset.current + distance});
+                }
+            }),
+        );
     }, []);
+    const reveal = useCallback(
+        (target: Target) => {
+            timer.current ??= setTimeout(() => {
+                timer.current = undefined;
+                revealed.current = target;
+                scrollToRevealed();
+            }, SETTLE_MS);
+        },
+        [scrollToRevealed],
+    );
     useEffect(() => () => clearTimeout(timer.current), []);
 
     return (
-        <View ref={viewport} collapsable={false} style={styles.viewport}>
+        <View ref={viewport} collapsable={false} onLayout={scrollToRevealed} style={styles.viewport}>
             <ScrollView
                 ref={scroller}
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={styles.content}
-                scrollEventThrottle={100}
+                scrollEventThrottle={16}
                 onScroll={event => (offset.current = event.nativeEvent.contentOffset.y)}
                 {...props}>
                 <RevealContext value={reveal}>{children}</RevealContext>

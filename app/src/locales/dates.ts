@@ -38,7 +38,7 @@ export function fullDate(date: IsoDate, language: Language): string {
     return moment.utc(date).locale(FORMATS[language].locale).format('LL');
 }
 
-/** "Qui, 31/12" */
+/** "qui, 31/12" */
 export function dayLabel(date: IsoDate): string {
-    return capitalized(format(date, 'ddd, DD/MM'));
+    return format(date, 'ddd, DD/MM');
 }

@@ -17,6 +17,8 @@ export const TIMING = {
     shareSheet: 1_500,
     /** Between questions about a pending invoice. */
     poll: 4_000,
+    /** Between looks at the clock, for the turn of the day. */
+    tick: 20_000,
 };
 
 export type Timing = typeof TIMING;

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import type {Month} from '../../../../domain/entities';
 import {estimateMonth} from '../../../../domain/estimate';
-import {formatMoney} from '../../../../domain/format';
+import {formatDate, formatMoney} from '../../../../domain/format';
 import {Figure} from '../../components/Figure';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
@@ -10,7 +10,7 @@ import {monthName} from '../../locales/dates';
 import {homeText} from '../../locales/home';
 import {paymentText} from '../../locales/payment';
 import {useAppSelector} from '../../store/hooks';
-import {selectAccount, selectMonth} from '../../store/records/selectors';
+import {selectAccount, selectMonth, selectSyncTime, selectToday} from '../../store/records/selectors';
 import {colors, space} from '../../styles/theme';
 
 interface Props {
@@ -25,6 +25,9 @@ const styles = StyleSheet.create({
 export function EstimateCard({month, onPress}: Props): ReactElement {
     const records = useAppSelector(state => selectMonth(state, month));
     const account = useAppSelector(selectAccount);
+    const today = useAppSelector(selectToday);
+    const syncedOn = useAppSelector(state => selectSyncTime(state, month)?.date) ?? today;
+    const basis = syncedOn < today ? homeText.untilDate(formatDate(syncedOn)) : homeText.soFar;
     const closed = records?.statement?.closed ? records.statement : undefined;
     const figures = closed ?? (records && account && estimateMonth(records, account.closedPrices));
     return (
@@ -39,7 +42,7 @@ export function EstimateCard({month, onPress}: Props): ReactElement {
                     {figures === null ? paymentText.noPrice : homeText.notUpdated}
                 </Text>
             )}
-            {figures && !closed && <Text color={colors.onPrimary}>{homeText.soFar}</Text>}
+            {figures && !closed && <Text color={colors.onPrimary}>{basis}</Text>}
         </Touchable>
     );
 }

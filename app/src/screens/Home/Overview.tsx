@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
 import {useDispatch} from 'react-redux';
 import {addDays, monthOf} from '../../../../domain/calendar';
 import {ACCOUNT_KEY} from '../../../../domain/sync';
@@ -14,9 +13,8 @@ import {passwordText} from '../../locales/password';
 import {useAppSelector} from '../../store/hooks';
 import {selectAccount, selectToday} from '../../store/records/selectors';
 import {locked} from '../../store/session/slice';
-import {useLargeText} from '../../styles/useLargeText';
 import {goTo, type ScreenProps} from '../../utils/navigation';
-import {DayCard} from './DayCard';
+import {DayCards} from './DayCards';
 import {EstimateCard} from './EstimateCard';
 import {FeatureGrid} from './FeatureGrid';
 
@@ -25,17 +23,11 @@ interface Props extends ScreenProps {
     fromNotice?: boolean;
 }
 
-const styles = StyleSheet.create({
-    days: {gap: 1},
-    sideBySide: {flexDirection: 'row'},
-});
-
 export default function HomeOverview({componentId, fromNotice}: Props): ReactElement {
     const dispatch = useDispatch();
     const today = useAppSelector(selectToday);
     const identity = useAppSelector(state => state.session.identity);
     const account = useAppSelector(selectAccount);
-    const columns = useLargeText() ? 1 : 2;
     const month = monthOf(today);
     const days = [
         {label: text.today, date: today},
@@ -72,16 +64,7 @@ export default function HomeOverview({componentId, fromNotice}: Props): ReactEle
             alsoShows={days.map(day => monthOf(day.date))}
             below={menu}>
             {account?.deletionStatus === 'requested' && <NoticeBar tone="info" message={text.deletionRequested} />}
-            <View style={[styles.days, columns > 1 && styles.sideBySide]}>
-                {days.map(day => (
-                    <DayCard
-                        key={day.label}
-                        {...day}
-                        columns={columns}
-                        onPress={() => goTo(componentId, 'Production/Month', {month: monthOf(day.date)})}
-                    />
-                ))}
-            </View>
+            <DayCards days={days} onOpen={day => goTo(componentId, 'Production/Month', {day})} />
             <EstimateCard month={month} onPress={() => goTo(componentId, 'Payment/Month', {month})} />
         </DataScreen>
     );

@@ -1,17 +1,21 @@
 import {useState, type ReactElement} from 'react';
+import {View} from 'react-native';
 import type {Pickup} from '../../../../domain/entities';
 import {formatLiters, formatTemperature} from '../../../../domain/format';
 import {isWarm, type ProductionDay} from '../../../../domain/production';
 import {Indented} from '../../components/Indented';
+import {useReveal} from '../../components/Page';
 import {Row} from '../../components/Row';
 import {Tag} from '../../components/Tag';
-import {dayLabel} from '../../locales/dates';
+import {capitalized, dayLabel} from '../../locales/dates';
 import {productionText as text} from '../../locales/production';
 
 interface Props {
     day: ProductionDay;
     /** "Today" or "Yesterday". Those two start open. */
     nickname?: string;
+    /** The day that was tapped on Home, which is scrolled into sight. */
+    sought: boolean;
 }
 
 function PickupRow({pickup}: {pickup: Pickup}): ReactElement {
@@ -25,13 +29,14 @@ function PickupRow({pickup}: {pickup: Pickup}): ReactElement {
     );
 }
 
-export function DayRow({day, nickname}: Props): ReactElement {
+export function DayRow({day, nickname, sought}: Props): ReactElement {
     const [open, setOpen] = useState(nickname !== undefined);
+    const ref = useReveal(sought);
     return (
-        <>
+        <View ref={ref} collapsable={false}>
             <Row
                 strong
-                title={nickname ? `${nickname}, ${dayLabel(day.date).toLowerCase()}` : dayLabel(day.date)}
+                title={nickname ? `${nickname}, ${dayLabel(day.date)}` : capitalized(dayLabel(day.date))}
                 value={formatLiters(day.liters)}
                 expanded={open}
                 actionIcon={open ? 'chevron-up' : 'chevron-down'}
@@ -45,6 +50,6 @@ export function DayRow({day, nickname}: Props): ReactElement {
                     ))}
                 </Indented>
             )}
-        </>
+        </View>
     );
 }

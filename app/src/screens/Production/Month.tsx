@@ -1,6 +1,6 @@
-import {useDeferredValue, useMemo, type ReactElement} from 'react';
+import {useDeferredValue, useMemo, useState, type ReactElement} from 'react';
 import {addDays, monthOf} from '../../../../domain/calendar';
-import type {Month, MonthRecords} from '../../../../domain/entities';
+import type {IsoDate, Month, MonthRecords} from '../../../../domain/entities';
 import {formatLiters} from '../../../../domain/format';
 import {summarizeProduction} from '../../../../domain/production';
 import {EmptyState} from '../../components/EmptyState';
@@ -18,7 +18,8 @@ import {Chart} from './Chart';
 import {DayRow} from './DayRow';
 
 interface Props extends ScreenProps {
-    month?: Month;
+    /** Opens on this day. */
+    day?: IsoDate;
 }
 
 /** Drawn with the first frame. The rest, below the fold, follow at once. */
@@ -30,7 +31,7 @@ function selectOpeningMonth(state: RootState): Month {
     return monthOf(selectMonth(state, monthOf(today))?.pickups.length ? today : addDays(today, -1));
 }
 
-function Deliveries({records}: {records: MonthRecords}): ReactElement {
+function Deliveries({records, sought}: {records: MonthRecords; sought?: IsoDate}): ReactElement {
     const today = useAppSelector(selectToday);
     const {days, liters, dailyAverage} = useMemo(() => summarizeProduction(records.pickups), [records]);
     const drawn = useDeferredValue(Infinity, FIRST_DAYS);
@@ -48,17 +49,22 @@ function Deliveries({records}: {records: MonthRecords}): ReactElement {
                 .slice(-drawn)
                 .reverse()
                 .map(day => (
-                    <DayRow key={day.date} day={day} nickname={nicknames[day.date]} />
+                    <DayRow key={day.date} day={day} nickname={nicknames[day.date]} sought={day.date === sought} />
                 ))}
         </>
     );
 }
 
-export default function ProductionMonth({componentId, month}: Props): ReactElement {
+export default function ProductionMonth({componentId, day}: Props): ReactElement {
     const opening = useAppSelector(selectOpeningMonth);
+    const [sought, setSought] = useState(day);
     return (
-        <MonthScreen title={homeText.production} backFrom={componentId} opening={month ?? opening}>
-            {records => <Deliveries records={records} />}
+        <MonthScreen
+            title={homeText.production}
+            backFrom={componentId}
+            opening={day ? monthOf(day) : opening}
+            onChange={() => setSought(undefined)}>
+            {records => <Deliveries records={records} sought={sought} />}
         </MonthScreen>
     );
 }

@@ -8,8 +8,6 @@ import {opened} from '../session/slice';
 import {correctClock} from './clock';
 import {clockRead, connectionChanged, foregroundChanged, ticked} from './slice';
 
-const TICK_MS = 20_000;
-
 function* follow(
     subscribe: Device['watchConnection'],
     field: 'connected' | 'foreground',
@@ -28,10 +26,11 @@ function* follow(
     }
 }
 
-function* keepDate(device: Device): Saga {
+function* keepDate(): Saga {
+    const {device, timing} = yield* getServices();
     while (true) {
         yield* put(ticked(device.now()));
-        yield* race([delay(TICK_MS), take(isAnyOf(clockRead, foregroundChanged, opened))]);
+        yield* race([delay(timing.tick), take(isAnyOf(clockRead, foregroundChanged, opened))]);
     }
 }
 
@@ -47,7 +46,7 @@ export function* correctedNow(): Saga<number> {
 export function* linkSaga(): Saga {
     const {device} = yield* getServices();
     yield* all([
-        call(keepDate, device),
+        call(keepDate),
         call(() => follow(device.watchConnection, 'connected', connectionChanged)),
         call(() => follow(device.watchForeground, 'foreground', foregroundChanged)),
     ]);

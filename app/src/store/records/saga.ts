@@ -6,7 +6,7 @@ import {isYearKey} from '../../factories/parts';
 import type {Shelf} from '../../services/storage';
 import {getServices, getState, until, type Saga} from '../effects';
 import {persistently} from '../link/retry';
-import {connectionChanged, foregroundChanged} from '../link/slice';
+import {connectionChanged, foregroundChanged, troubleSeen} from '../link/slice';
 import {selectMayRead} from '../session/selectors';
 import {locked, opened, passwordReplaced} from '../session/slice';
 import {restoreParts, saveParts} from './cache';
@@ -25,8 +25,12 @@ function restartsSync(action: Action): boolean {
 function* keepInSync(): Saga {
     while (selectMayRead(yield* getState())) {
         const page = yield* persistently(syncPage);
+        if (page.kind === 'refused') {
+            yield* put(troubleSeen('serverTrouble'));
+        }
         if (page.kind !== 'ok' || !page.data.more) {
-            yield* delay(REFRESH_WHILE_OPEN_MS);
+            const {today} = (yield* getState()).link;
+            yield* race([delay(REFRESH_WHILE_OPEN_MS), call(() => until(state => state.link.today > today))]);
             yield* until(state => state.link.foreground);
         }
     }
