@@ -101,10 +101,10 @@ describe('offline', () => {
     });
 });
 
-test('tapping an invoice shares its document', async () => {
+test('tapping an invoice offers its document to read or to send', async () => {
     await tap('Back');
     await tap('Invoices');
     await tap(/Invoice 4512/);
     await shared(1);
-    expect(phone.shareSheet.shared[0].name).toBe('nota-4512.pdf');
+    expect(phone.shareSheet.shared[0]).toMatchObject({name: 'nota-4512.pdf', offersReaders: true});
 });

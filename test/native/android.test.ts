@@ -72,3 +72,10 @@ test('edge to edge, the navigation library pads screens by the keyboard', () => 
     );
     expect(read(MODULES, navigation, 'utils/SystemUiUtils.kt')).toContain('max(imeBottom, navBarBottom)');
 });
+
+test("the share sheet can see the phone's PDF readers", () => {
+    expect(manifest.queries.intent).toContainEqual({
+        action: {name: 'android.intent.action.VIEW'},
+        data: {mimeType: 'application/pdf'},
+    });
+});

@@ -87,7 +87,14 @@ export function createFiles(serverUrl: string): Files {
         },
         has: document => fs.exists(fileOf(document)).catch(() => false),
         share: document =>
-            Share.open({url: `file://${fileOf(document)}`, type: mediaTypeOf(document), failOnCancel: false}).then(
+            Share.open({
+                url: `file://${fileOf(document)}`,
+                type: mediaTypeOf(document),
+                failOnCancel: false,
+                // Without these, Android's sheet is headed "Share" in English and offers only apps that send the file on.
+                title: fileNameOf(document),
+                showAppsToView: true,
+            }).then(
                 () => true,
                 () => false,
             ),
