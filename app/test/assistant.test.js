@@ -1,12 +1,13 @@
 import {fireEvent} from '@testing-library/react-native';
 import {AccessibilityInfo, Linking, Platform} from 'react-native';
+import {assistantText} from '../src/locales/assistant';
 import {MAX_MESSAGES} from '../src/store/assistant/slice';
 import {cannedAssistant} from './fakes/assistant';
 import {SMALL_FARM} from './support/farm';
 import {faults} from './support/link';
 import {EMPTY_PHONE} from './support/phone';
 import {eventually, field, see, shows, tap, texts, type, visible} from './support/screen';
-import {link, member, phone, restart, signIn} from './support/world';
+import {deliverToday, link, member, phone, restart, signIn} from './support/world';
 
 const ASK = '/assistant/ask';
 const QUESTION = 'how many liters yesterday?';
@@ -235,4 +236,10 @@ describe('the history', () => {
         await tap('Sign in with another taxpayer number');
         await eventually(() => expect(phone.contents()).toEqual(EMPTY_PHONE));
     });
+});
+
+test("the example about the estimate gets Home's figure", async () => {
+    await deliverToday(phone.state().session.identity, 100);
+    await tap(assistantText.examples[1]);
+    await see(/January 2027.*R\$ 250,00/);
 });

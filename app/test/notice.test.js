@@ -143,7 +143,8 @@ describe('for a producer who used the app', () => {
         ['the next sign-in', () => restart()],
         ['a return to the foreground', () => [phone.background(), phone.foreground()]],
     ])('when the cooperative comes back, everything resumes at %s', async (_, resume) => {
-        await tap(/Refresh/);
+        phone.background();
+        phone.foreground();
         await seeNotice();
         await setActive(true);
         await deliverToday(producer, 77);

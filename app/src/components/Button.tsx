@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
 
 export function Button({label, onPress, kind = 'primary', icon, busy = false, inert = false}: Props): ReactElement {
     const {ink, ground, edge, pressed} = KINDS[kind];
-    const largeText = useLargeText();
+    const roomForIcon = !useLargeText() || !label.includes(' ');
     return (
         <Touchable
             onPress={onPress}
@@ -51,7 +51,7 @@ export function Button({label, onPress, kind = 'primary', icon, busy = false, in
             {busy ? (
                 <ActivityIndicator color={ink} aria-hidden />
             ) : (
-                icon && !largeText && <Icon name={icon} color={ink} />
+                icon && roomForIcon && <Icon name={icon} color={ink} />
             )}
             <Text variant="strong" color={ink} centered style={kind === 'link' && styles.underlined}>
                 {label}

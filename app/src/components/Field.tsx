@@ -1,6 +1,6 @@
 import {useState, type ReactElement, type ReactNode, type Ref} from 'react';
 import {StyleSheet, TextInput, View, type TextInputProps} from 'react-native';
-import {colors, CONTROL_HEIGHT, fonts, fontSizes, RADIUS, space} from '../styles/theme';
+import {colors, CONTROL_HEIGHT, fonts, fontSizes, MAX_FONT_SCALE, RADIUS, space} from '../styles/theme';
 import {useReveal} from './Page';
 import {Text} from './Text';
 
@@ -34,6 +34,7 @@ const styles = StyleSheet.create({
 export function Field({label, error, accessory, onFocus, onBlur, style, ...input}: FieldProps): ReactElement {
     const [focused, setFocused] = useState(false);
     const ref = useReveal(error);
+    useReveal(focused, ref);
     return (
         <View ref={ref} collapsable={false} style={styles.field}>
             <Text variant="strong" aria-hidden>
@@ -43,6 +44,7 @@ export function Field({label, error, accessory, onFocus, onBlur, style, ...input
                 <TextInput
                     aria-label={label}
                     placeholderTextColor={colors.muted}
+                    maxFontSizeMultiplier={MAX_FONT_SCALE}
                     {...input}
                     style={[styles.input, style]}
                     onFocus={event => {

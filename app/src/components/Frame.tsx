@@ -14,7 +14,7 @@ export interface FrameProps {
     backFrom?: string;
     /** Replaces what the back button does. */
     onBack?: () => void;
-    /** Stays at the bottom, above the keyboard. Every screen with a field has one. */
+    /** Stays at the bottom, above the keyboard. Every screen with a field has one. `false` hides it for now. */
     footer?: ReactNode;
 }
 
@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
 /** A screen's header, safe area and footer. */
 export function Frame({title, backFrom, onBack, footer, children}: PropsWithChildren<FrameProps>): ReactElement {
     const back = onBack ?? (backFrom === undefined ? undefined : () => goBack(backFrom));
-    const Container = footer ? AboveKeyboard : Fragment;
+    const Container = footer === undefined ? Fragment : AboveKeyboard;
     return (
         <Container>
             <SafeAreaView edges={['top', 'left', 'right']} style={styles.top}>

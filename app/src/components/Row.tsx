@@ -31,7 +31,7 @@ const styles = StyleSheet.create({
     content: {flex: 1, gap: space.xs},
     afterIcon: {marginLeft: space.s},
     beforeIcon: {marginRight: space.s},
-    value: {marginLeft: 'auto'},
+    value: {marginLeft: 'auto', textAlign: 'right'},
     line: {
         flexDirection: 'row',
         flexWrap: 'wrap',

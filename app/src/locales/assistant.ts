@@ -5,7 +5,7 @@ export const assistantText = translated({
         welcome: 'Pergunte, por exemplo:',
         examples: [
             'Quantos litros entreguei ontem?',
-            'Quanto vou receber este mês?',
+            'Qual é a estimativa deste mês?',
             'Quanto gastei na loja no mês passado?',
         ],
         question: 'Sua pergunta',
@@ -39,7 +39,7 @@ export const assistantText = translated({
         welcome: 'Ask, for example:',
         examples: [
             'How many liters yesterday?',
-            'How much will I be paid this month?',
+            'What is the estimate for this month?',
             'What did I spend at the store last month?',
         ],
         question: 'Your question',

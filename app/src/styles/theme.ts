@@ -30,6 +30,9 @@ export const fonts = {regular: 'AtkinsonHyperlegible-Regular', bold: 'AtkinsonHy
 
 export const fontSizes = {body: 18, heading: 22, figure: 44};
 
+/** Android's largest. An iPhone goes on to 357%, where one word no longer fits a line. */
+export const MAX_FONT_SCALE = 2;
+
 export const space = {xs: 4, s: 8, m: 12, l: 16, xl: 24};
 
 export const RADIUS = 6;

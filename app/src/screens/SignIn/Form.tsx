@@ -75,6 +75,8 @@ export default function SignInForm(): ReactElement {
                         error={numberFinished && !isValidTaxId(taxId) ? text.invalidTaxId : null}
                         autoComplete="username"
                         returnKeyType="next"
+                        // The iPhone's number pad gets a button from React Native, in English unless named.
+                        inputAccessoryViewButtonLabel={text.next}
                         onSubmitEditing={() => passwordInput.current?.focus()}
                     />
                 )}
