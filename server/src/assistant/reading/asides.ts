@@ -1,4 +1,4 @@
-import {isFirstPerson, type Clause} from './clauses';
+import {HAS_A_VERB, isFirstPerson, type Clause} from './clauses';
 import {SUBJECT} from './signs';
 
 const ASKS =
@@ -6,9 +6,8 @@ const ASKS =
 /** A clause that starts like this narrows the question: "só da vaca malhada", "during the drought". */
 const NARROWS =
     /^((e|mas|and|but|la) )?(de|d[oa]s?|em|n[oa]s?|n?aquel[ea]|com|sem|so|somente|apenas|por|pel[oa]|desde|ate|durante|antes|depois|quando|enquanto|menos|contando|in|on|at|for|of|from|with|without|only|just|not|during|before|after|when|while|since|until)\b/;
-/** A clause with a verb tells something. One without may be the question's topic: "o frete, quanto foi?". */
-const HAS_A_VERB =
-    /\b(eu|i|im|ta|to|tava|tao|estou|estava|tenho|tem|anda|quer|disse|veio|fui|\w{3,}(ei|ou|iu|aram)|is|was|wants?|needs?|asked|said)\b/;
+/** So does one that says what was meant: "falo da Mimosa". */
+const RESTATES = /\b((falo|falando|digo|(quero|queria) [oa]s?|saber) d[eoa]s?|me refiro|i mean)\b/;
 const SPEAKS_OF_SELF = /\b(eu|a gente|nois|i|we)\b/;
 const INTRODUCES = /\b(aqui e|sou [oa]|meu nome|this is)\b/;
 const SOMEONE_DID = /\b(entregou|tirou|produziu|mandou|vendeu|recebeu|ganhou|gastou|comprou|vai receber|they)\b/;
@@ -19,6 +18,7 @@ const NAME = /#(?!\?)/;
 const TOPIC = new RegExp(`${SUBJECT.source}|${NAME.source}`);
 const NEEDS_NO_NAME = /#(?!\?)|\b(DELIVER|MILK|AVERAGE|TEMPERATURE|GROSS|NET|FUTURE|ESTIMATE|INCOME)\b/;
 const TAKES_A_NAME = /SPEND|BUY|DISCOUNT|BONUS|PRICE|PERLITER|INVOICE|PAY\b/;
+const AT_THE_COOPERATIVE = /#(?!\?)|MILK|LITERS|STORE|COOPERATIVE|STATEMENT|GROSS|NET/;
 const TIME =
     /\b(TODAY|YESTERDAY|TOMORROW|DAYS?|WEEKS?|WEEKEND|FORTNIGHT|MONTHS?|QUARTER|SEMESTER|YEARS?|LAST|[DMW]\d+|\d+)\b/;
 const SHAPES_A_TIME = /^(THIS|THE|PAST2?|AGO|NEXT|SINCE|UNTIL|TO|START|END|HALF|O\d+|MORNING|AFTERNOON|VAGUE)$/;
@@ -26,6 +26,12 @@ const NEEDS_NO_PERIOD = /\b(FUTURE|NEXT|NOW|SOFAR|ESTIMATE|PRICE|PERLITER|TAXRET
 
 const textOf = (...clauses: Clause[]): string => clauses.flatMap(clause => clause.words).join(' ');
 const signsIn = (clauses: Clause[]): string => clauses.map(clause => clause.signs).join(' ');
+
+/** An unknown word where its subject would stand may be the name of a person, a cow or another dairy. */
+function isAboutSomethingUnknown({words, signs}: Clause): boolean {
+    const subject = words.find(word => !/^(e|mas|la|pr[ao]|para|[oa]s?|meu|minha|and|the|my)$/.test(word));
+    return signs.split(' ').includes(`?${subject}`);
+}
 
 /** Clauses that could not be a limit on the question, or the thing that it asks about. */
 function remarksAmong(clauses: Clause[]): Clause[] {
@@ -38,12 +44,14 @@ function remarksAmong(clauses: Clause[]): Clause[] {
         const {words, signs} = clause;
         const text = textOf(clause);
         const tells = HAS_A_VERB.test(text) && TOPIC.test(asked);
+        const isNamed = isAboutSomethingUnknown(clause) && !signs.startsWith(`?${words[0]}`);
         return (
             (tells || words.length >= 3 || (index === 0 && !mayBeNamed && !/VAGUE/.test(signs))) &&
             (tells || OFF_THE_SUBJECT.test(signs)) &&
-            (HAS_A_VERB.test(text) || !QUALIFIER.test(signs)) &&
+            (HAS_A_VERB.test(text) || !(QUALIFIER.test(signs) || isNamed)) &&
             !ASKS.test(text) &&
             !NARROWS.test(text) &&
+            !RESTATES.test(text) &&
             !/\b(IF|EXCEPT)\b/.test(signs) &&
             (!NAME.test(signs) || (tells && (NEEDS_NO_NAME.test(asked) || !TAKES_A_NAME.test(asked + signs))))
         );
@@ -59,7 +67,8 @@ function mayNameTheOwner(remark: Clause, asked: string): boolean {
         !/\bquem (tirou|ordenhou)\b/.test(text) &&
         ((/PERSON/.test(signs) && !onlyMentions && !INTRODUCES.test(text)) ||
             (/PERSON|\?/.test(signs) && SOMEONE_DID.test(text)) ||
-            (/NOTKEPT|ELSEWHERE/.test(signs) &&
+            (/(DELIVER|SELL) (TO )?\?/.test(signs) && /\b(pr[ao]|para|to)\b/.test(text)) ||
+            ((/NOTKEPT|ELSEWHERE/.test(signs) || isAboutSomethingUnknown(remark)) &&
                 !/\bd?as vacas?\b/.test(text) &&
                 !/#|MILK|TANK|PICKUP|DELIVER|PAYMENT|DISCOUNT|INVOICE|BUY/.test(asked)))
     );
@@ -97,6 +106,10 @@ export function withoutAsides(clauses: Clause[]): Trimmed | undefined {
     if (!hasTime && datesIt === NEEDS_NO_PERIOD.test(signs)) {
         return undefined;
     }
+    // "Fui no dentista ontem, quanto eu paguei?" asks about what the remark tells.
+    if (datesIt && /SPEND|PAY/.test(signs) && /\?|NOTKEPT/.test(aside) && !AT_THE_COOPERATIVE.test(signsIn(clauses))) {
+        return undefined;
+    }
     // A remark that completes the question is part of it, so whatever else it says about the figure counts too.
     const isMissing = (sign: string): boolean =>
         (datesIt || !hasSubject) &&
@@ -108,9 +121,9 @@ export function withoutAsides(clauses: Clause[]): Trimmed | undefined {
     return {kept, carried: aside.split(' ').filter(isMissing), standsAlone};
 }
 
-/** Unknown words before a dated question about "my" figures are a greeting: nothing is left for them to decide. */
-export function withoutGreeting(signs: string, firstPerson: boolean): string {
-    return firstPerson && TIME.test(signs) && !TAKES_A_NAME.test(signs)
+/** Unknown words that open a dated question about "my" figures are a greeting. After "a" or "da" they are a name. */
+export function withoutGreeting({words, signs}: Clause): string {
+    return signs.startsWith(`?${words[0]} `) && isFirstPerson(words) && TIME.test(signs) && !TAKES_A_NAME.test(signs)
         ? signs.replace(/^(\?\S+ )+(?=HOW|WHICH|MILK|LITERS|PAYMENT|TEMPERATURE)/, '')
         : signs;
 }

@@ -19,15 +19,32 @@ const ASKED_FOR = 'pediu|pediram|pedindo|(?:asked|asking) for';
 const CLAUSE_START = new RegExp(
     `(?<!\\b(?:${PREPOSITION})) (?=(?:${QUESTION_WORD}|${REASON}|${REQUEST}) )|(?<=\\b(?:${ASKED_FOR})) `,
 );
+/** A clause with a verb tells something. One without may be the question's topic: "o frete, quanto foi?". */
+export const HAS_A_VERB =
+    /\b(eu|i|im|ta|to|tava|tao|estou|estava|tenho|tem|anda|quer|disse|veio|fui|\w{3,}(ei|ou|iu|aram|ed)|is|was|went|wants?|needs?|said)\b/;
+const VERB_OF_A_QUESTION =
+    /\b(deu|deram|[cs]aiu|foi|foram|era|e (o|a|que)|fez|fiz|vai|vou|vem|t[ei]ve|receb[io]|produzi|vendi|\w{3,}[aei]mos?|did|do (i|we|you)|does|ha(ve|s)|were|are|will)\b/;
+const ASKS_AN_AMOUNT = /^(quant[oa]s?|que temperatura|how m(uch|any))\b/;
+
 const CLIPPED_GREETING = /^\s*((dia|tarde|noite|morning|afternoon|evening)\s*[,!]|(ô|oi|ei) (meu filho|minha filha))/i;
 const THING = /#|\b(PICKUP|MILK|TANK|INVOICE|STATEMENT|COOPERATIVE)\b/;
 const PRONOUN = /^[dn]?el[ea] (?!receb|ganh|gast|compr|entreg|produz|vend|vai )/;
+
+/** A question with no verb of its own has it in what came before: "a Mimosa deu quantos litros?" is one clause. */
+function partsOf(sentence: string): string[] {
+    const parts: string[] = [];
+    for (const part of sentence.split(CLAUSE_START)) {
+        const leans = ASKS_AN_AMOUNT.test(part) && !HAS_A_VERB.test(part) && !VERB_OF_A_QUESTION.test(part);
+        parts.push(leans && parts.length > 0 ? `${parts.pop()} ${part}` : part);
+    }
+    return parts;
+}
 
 export function clausesOf(text: string, repair: (word: string) => string): string[][] {
     return text
         .replace(CLIPPED_GREETING, '')
         .split(/(?<!\d|\bn)[,.:]|[,.:](?![\dº°])(?<!\bn\.)|[;!?\n()]| [-–—] /i)
-        .flatMap(sentence => wordsOf(sentence).map(repair).join(' ').split(CLAUSE_START))
+        .flatMap(sentence => partsOf(wordsOf(sentence).map(repair).join(' ')))
         .filter(Boolean)
         .map(clause => clause.split(' '));
 }

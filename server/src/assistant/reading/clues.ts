@@ -1,6 +1,6 @@
 /** Signs that may go unused, since leaving them out cannot change which figure is right. */
 const WEAK = new Set(
-    'HOWMUCH HOWMANY WHICH AND OR TO THIS THE BACK MILK MONEY NOW SOFAR FUTURE COOPERATIVE NUMBER TIMES EVER'.split(
+    'HOWMUCH HOWMANY WHICH AND OR TO THIS THE BACK MILK MONEY NOW SOFAR FUTURE COOPERATIVE NUMBER TIMES EVER JUDGED'.split(
         ' ',
     ),
 );

@@ -15,6 +15,7 @@ export interface Setting {
 
 const OF_PICKUPS: Subject[] = ['liters', 'pickups', 'missedDays', 'temperature', 'warmDays'];
 const ONCE_A_MONTH: Subject[] = ['price', 'gross', 'net', 'discounts', 'bonuses'];
+const LESS_IS_BETTER: Subject[] = ['temperature', 'warmDays', 'missedDays', 'discounts', 'purchases'];
 const NOT_ONE_FIGURE: Subject[] = ['paymentDate', 'statement', 'overview'];
 
 function readShift(clues: Clues, request: Request): void {
@@ -61,7 +62,9 @@ function readStatistic(clues: Clues, request: Request): void {
     const byMonth = clues.take('PERMONTH MONTH') || (clues.said('WHICH AVERAGE') && clues.take('MONTHS'));
     const isMonthly = ONCE_A_MONTH.includes(subject);
     if (byMonth || isMonthly || ['liters', 'temperature', 'purchases', 'invoices'].includes(subject)) {
-        request.statistic = clues.choose({AVERAGE: 'average', MORE: 'highest', LESS: 'lowest'});
+        const isReversed = clues.said('JUDGED') && LESS_IS_BETTER.includes(subject);
+        const [MORE, LESS] = isReversed ? (['lowest', 'highest'] as const) : (['highest', 'lowest'] as const);
+        request.statistic = clues.choose({AVERAGE: 'average', MORE, LESS});
     }
     if ((byMonth || (isMonthly && request.statistic)) && !inOneMonth) {
         request.per = 'month';
@@ -146,5 +149,6 @@ export function readIntent(
     }
     const isOver = periods.length > 0 && periods.every(period => period.last < today || period.first > today);
     const asksForATrend = request.compare && periods.length < 2 && !clues.said('THAN');
-    return request.outlook === 'future' && (asksForATrend || (isOfPickups && !isOver)) ? 'hypothetical' : request;
+    const isAhead = request.outlook === 'future' || periods.some(period => period.first > today);
+    return isAhead && (asksForATrend || (isOfPickups && !isOver)) ? 'hypothetical' : request;
 }

@@ -8,7 +8,7 @@ import type {Names} from './names';
 import {withDigits} from './numbers';
 import {readPeriods} from './periods';
 import {signsOf, SUBJECT} from './signs';
-import {repair} from './spelling';
+import {properNamesIn, repair, repairName} from './spelling';
 import {languageOf, wordsOf} from './words';
 
 /** The most periods, and the most subjects, in one question. */
@@ -39,7 +39,7 @@ function withAmounts(signs: string): string {
 
 /** "Liters and temperature yesterday" is two questions that share a period; "feed and salt" is one. */
 function questionsIn(signs: string): string[] {
-    const both = /\b(MORE|LESS)( DAY| MONTH)? AND (?:TO |WHICH )?(MORE|LESS)\b/;
+    const both = /\b(MORE|LESS)( DAY| MONTH)? AND (?:TO |WHICH )?(?:JUDGED )?(MORE|LESS)\b/;
     if (both.test(signs)) {
         return [signs.replace(both, '$1$2'), signs.replace(both, '$3$2')];
     }
@@ -97,13 +97,13 @@ export function readQuestion(
 ): {language: Language; requests: Request[] | Declined} {
     const language = languageOf(wordsOf(text));
     const signsFor = (words: string[]): string => signsOf(withDigits(words, language), language, names);
-    const repaired = clausesOf(text, word => repair(word, language, names));
+    const proper = properNamesIn(text);
+    const repaired = clausesOf(text, word => (proper.includes(word) ? repairName : repair)(word, language, names));
     const clauses = withoutPronounsOfThings(repaired, signsFor).map(words => ({words, signs: signsFor(words)}));
     const read = (kept: typeof clauses, carried: string[] = []): Request[] | Declined => {
         const words = kept.flatMap(clause => clause.words);
         const signs = [signsFor(words), ...carried].join(' ');
-        const firstPerson = isFirstPerson(words);
-        return readSigns(withoutGreeting(signs, firstPerson), {today, names, firstPerson});
+        return readSigns(withoutGreeting({words, signs}), {today, names, firstPerson: isFirstPerson(words)});
     };
     const whole = read(clauses);
     const trimmed = withoutAsides(clauses);

@@ -3,6 +3,7 @@ import type {Language} from '../request';
 import {LEXICONS, LONGHAND, OWN_WORDS} from '../vocabulary';
 import type {Names} from './names';
 import {NUMBER_WORDS} from './numbers';
+import {wordsOf} from './words';
 
 const SOUNDS: [RegExp, string][] = [
     [/[cs]h/g, 'x'],
@@ -54,6 +55,18 @@ function slipsGiving(typed: string, language: Language): ((word: string) => bool
     ];
 }
 
+/** Words that stand as a name does: with a capital in mid-sentence, or before what somebody else did. */
+export function properNamesIn(text: string): string[] {
+    const names = /(?<=\p{Ll} )\p{Lu}\p{Ll}+|\p{L}+(?= (?:entregou|tirou|produziu|recebeu|ganhou|gastou|comprou)\b)/gu;
+    return (text.match(names) ?? []).flatMap(wordsOf).filter(word => !LONGHAND.has(word));
+}
+
+/** "Bruno" is no slip for "bruto", nor "Minas" for "minhas". A month and the cooperative are names too. */
+export function repairName(typed: string, language: Language, names: Names): string {
+    const meant = repair(typed, language, names);
+    return names.has(meant) || /^([MW]\d|COOPERATIVE)/.test(LEXICONS[language].get(meant) ?? '') ? meant : typed;
+}
+
 /** The known word that was meant. A word that could be two different things is left as it is, and so stays unread. */
 export function repair(typed: string, language: Language, names: Names): string {
     const longhand = LONGHAND.get(typed);
@@ -65,7 +78,7 @@ export function repair(typed: string, language: Language, names: Names): string 
     }
     const meaningOf = (word: string): string => LEXICONS[language].get(word) ?? word;
     const undiminished = typed.replace(/zinh[oa]s?$|inh(?=[oa]s?$)/, '');
-    if (KNOWN.has(undiminished) && !/^M\d/.test(meaningOf(undiminished))) {
+    if (undiminished.length > 2 && KNOWN.has(undiminished) && !/^M\d/.test(meaningOf(undiminished))) {
         return undiminished;
     }
 

@@ -10,6 +10,7 @@ type Reader = (clues: Clues, periods: Period[], names: Names) => Topic | Decline
 
 const OF_A_STATEMENT = 'PAYMENT PAY STATEMENT CLOSED ESTIMATE SELL';
 const OF_A_PURCHASE = 'BUY SPEND STORE ITEM UNIT PAY WHEN';
+const INVOICE_STATUSES = ['cancelled', 'rejected', 'pending', 'authorised'] as const;
 
 const named: Reader = (clues, periods, known) => {
     const runs = clues.takeAll(/#\S+( #\S+)*/g);
@@ -41,18 +42,14 @@ const invoices: Reader = clues => {
     if (!clues.take('INVOICE')) {
         return undefined;
     }
+    const statuses = INVOICE_STATUSES.filter(status => clues.take(status.toUpperCase()));
     const invoice = {
         number: clues.takeAll(/N=\d+/)[0]?.slice(2),
         kind: clues.choose({'STORE BUY': 'store', MILK: 'milk'}),
         direction: clues.choose({ISSUED: 'issued'}),
-        status: clues.choose({
-            CANCELLED: 'cancelled',
-            REJECTED: 'rejected',
-            PENDING: 'pending',
-            AUTHORISED: 'authorised',
-        }),
+        status: statuses.length === 1 ? statuses[0] : undefined,
     };
-    clues.take(`WHEN PAYMENT SELL DELIVER AUTHORISED ${invoice.kind === 'milk' ? 'LITERS' : ''}`);
+    clues.take(`WHEN PAYMENT SELL DELIVER ${invoice.kind === 'milk' ? 'LITERS' : ''}`);
     // With a number, "is it cancelled?" asks for the status rather than narrowing by it.
     return {subject: 'invoices', invoice: invoice.number ? {number: invoice.number} : invoice};
 };

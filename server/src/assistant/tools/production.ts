@@ -59,13 +59,15 @@ export const liters: Tool = (period, inquiry) => {
         );
     }
     const details = breakdown(pickups, inquiry);
-    if (statistic === 'average' || (!statistic && details.length > LONGEST_BREAKDOWN)) {
+    // "Litros por dia" asks some for each day's figure and others for the average.
+    if (statistic === 'average' || (!statistic && details.length > (per === 'day' ? 1 : LONGEST_BREAKDOWN))) {
         const perPickup = per === 'pickup' || per === 'shift';
         const average = perPickup ? divide(total, pickups.length) : dailyAverage;
         const text = perPickup
             ? say.pickupAverage(say.liters(average), say.liters(total), pickups.length)
             : say.dailyAverage(say.liters(average), say.liters(total), days.length);
-        return {text, figure: {value: average, format: say.liters, adds: false}};
+        const listed = statistic || details.length > LONGEST_BREAKDOWN ? [] : details;
+        return {text: text + say.details(listed), figure: {value: average, format: say.liters, adds: false}};
     }
     if (statistic) {
         const bestOf = (entries: Pick<Pickup, 'date' | 'liters'>[], words: typeof say.extremeDay): Finding => {

@@ -74,6 +74,7 @@ export const ENGLISH: Record<string, string> = {
         lately recently early late mid middle weekly weekdays weekends few couple while same other per|each_week
         per|each_year that_week|month|year the_last_weeks|months|years`,
     MORNING: 'morning mornings',
+    'MORNING PICKUP': 'early_pickup|collection|milking|delivery',
     AFTERNOON: 'pm afternoon afternoons evening',
     SHIFT: 'shift shifts',
 
@@ -89,10 +90,12 @@ export const ENGLISH: Record<string, string> = {
     AND: 'and plus',
     OR: 'or',
     AVERAGE: 'average avg mean averaging averaged',
-    MORE: `more most best highest biggest largest maximum max peak top higher better bigger most_expensive strongest
+    MORE: `more most highest biggest largest maximum max peak top higher bigger most_expensive strongest
         greatest priciest`,
+    'JUDGED MORE': 'best better',
+    'JUDGED LESS': 'worst worse',
     'MORE DAY': 'record_day',
-    LESS: 'less least worst lowest smallest minimum min fewest fewer lower worse weakest cheapest poorest slowest',
+    LESS: 'less least lowest smallest minimum min fewest fewer lower weakest cheapest poorest slowest',
     'MORE TEMPERATURE': 'warmest hottest',
     'LESS TEMPERATURE': 'coldest coolest',
     ABOVE: 'above over exceed exceeded more|higher_than',
@@ -121,10 +124,10 @@ export const ENGLISH: Record<string, string> = {
     TANK: 'tank',
     PRICE: 'price prices rate cost going_for',
     PERLITER: 'per|a|each|the_liter|litre',
-    GROSS: `gross revenue before_deductions|discounts before_the|any_deductions|discounts grossed before_anything
+    GROSS: `gross revenue pre_deduction|deductions before_deductions|discounts before_the|any_deductions|discounts grossed before_anything
         before_anything_was_taken_out|off`,
     NET: `net take|took_home after_deductions|discounts after_the|all_deductions|discounts left left_over clear cleared
-        netted pocket pocketed bottom_line after_everything after_all_the|my_deductions|discounts`,
+        netted pocket pocketed bottom_line leave_me after_everything after_everything_came_off after_all_the|my_deductions|discounts`,
     PAYMENT: `payment payments paycheck paycheque cheque payout deposit deposited receive received earn earned earning
         make made milk|my_check get|got|getting|be_paid receiving wage wages salary transferred transfer credited
         proceeds pay|paid_me`,
@@ -137,11 +140,11 @@ export const ENGLISH: Record<string, string> = {
         if_the_month_ended|closed_today`,
     MONEY: 'money reais value amount worth',
     DISCOUNT: `discount discounts discounted deduction deductions deducted deduct withheld charged charge charges
-        taken|take|took_off|out docked dock withhold withholding subtracted held_back came|come_off`,
+        taken|take|took_off|out docked dock withhold withholding subtracted held_back came|come_off clawed_back eat|ate_out|into`,
     BONUS: 'bonus bonuses premium incentive premiums incentives extra',
     STORE: 'store shop',
     BUY: 'buy bought purchase purchases purchased shopping order orders ordered buying',
-    SPEND: 'spend spent spending expense expenses owe did_i_pay have_i_paid',
+    SPEND: 'spend spent spending expense expenses owe did_i_pay have_i_paid set_me|us_back',
     ITEM: 'item items product products supplies',
     UNIT: 'bag bags sack sacks kilograms units bottles',
     INVOICE: 'invoice_no invoice invoices invoiced',
@@ -165,8 +168,10 @@ export const ENGLISH: Record<string, string> = {
     NOTKEPT: `cow cows herd cattle calf calves heifers beef profit acidity gallons gallon pounds dollar dollars spoiled
         bank_balance`,
     ELSEWHERE: `weather rain outside joke password phone address cancel delete update ignore how_to how_do|can_i
-        should_i_buy|sell|do advice recommend ideal`,
+        should_i_buy|sell|do advice recommend ideal filled_up`,
 
+    '#advance': 'cash_advance',
+    '#health': 'health_insurance',
     'BONUS #volume': 'volume_bonus',
 };
 
@@ -176,7 +181,7 @@ export const ENGLISH_CHATTER = `
     our us you your they them what whats how hows is are was were am be been being do does did done have has had get
     got getting can could should may_i would_like|you i_would like want wanted need know tell show give let lets see
     look looking check find say remind list help wondering wonder know|see|check|me|wondering|wonder_if if_possible
-    if_you_can or_not not_sure dont cant remember forgot curious question quick quickly hi hello hey good
+    if_you_can or_not not_sure dont cant remember forgot curious question quick quickly hi hiya hello hey good
     good_morning|afternoon|evening|day please pls plz thanks thank thx cheers sorry ok okay so well just um uh oh yes
     mate buddy friend sir dear assistant app kindly again also too very really exactly exact roughly approximately
     actually already yet still then right totals overall altogether all whole entire full sum combined together both
@@ -195,7 +200,7 @@ export const ENGLISH_CHATTER = `
     looks shaping shape_up adds added amounted totaled totalled tally measure reported posted entered
     showed shows says said according own myself ours place property operation
     one_more_thing|question by_the_way btw lol hmm huh yo sup wow awesome perfect lovely brilliant goodbye bye
-    split i_end|finish|ended|finished barbed only alone excuse pardon bother go|gone|went|come|came_through`;
+    split i_end|finish|ended|finished dig wise barbed only alone excuse pardon bother go|gone|went|come|came_through`;
 
 /** The commonest of the names in goods.ts, which tell the language of a question as short as "freight jan". */
 export const ENGLISH_NAMES = /^(feed|freight|haulage|advance|salt|vaccines?|health|quality)$/;

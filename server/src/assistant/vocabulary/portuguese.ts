@@ -33,6 +33,7 @@ export const PORTUGUESE: Record<string, string> = {
     'D24 M12': 'vespera_de|do_natal',
     'D31 M12': 'reveillon virada_de|do_ano vespera_de|do_ano_novo',
     'D1 M1': 'ano_novo',
+    'SINCE D1 M1': 'desde_a_virada_de|do_ano virada_de|do_ano_pra|para_ca',
     'D21 M4': 'tiradentes',
     'D2 M11': 'finados',
     O1: 'primeiro primeira',
@@ -56,7 +57,7 @@ export const PORTUGUESE: Record<string, string> = {
     BIMESTER: 'bimestre',
     QUARTER: 'trimestre',
     SEMESTER: 'semestre',
-    YEAR: 'ano ano_base',
+    YEAR: 'ano ano_base ano_calendario exercicio',
     ANNUAL: 'anual',
     YEARS: 'anos',
     'THE WEEK': 'na|da_semana',
@@ -118,10 +119,12 @@ export const PORTUGUESE: Record<string, string> = {
     OR: 'ou',
     AVERAGE: 'media medio medias um|1_dia_pelo|com|pro_outro um|1_dia_com_o_outro',
     'AVERAGE PERMONTH': 'um|1_mes_pelo|com_outro',
-    MORE: `mais maior melhor maximo maxima pico mais_alto|alta|caro|cara|forte auge mais_gordo|pesado|elevada|elevado
+    MORE: `mais maior maximo maxima pico mais_alto|alta|caro|cara|forte auge mais_gordo|pesado|elevada|elevado
         campeao`,
+    'JUDGED MORE': 'melhor',
+    'JUDGED LESS': 'pior mais_ruim',
     'MORE EVER': 'recorde record',
-    LESS: 'menos menor pior minimo minima mais_baixo|baixa|barato|barata|fraco|fraca|ruim mais_magro|pouco',
+    LESS: 'menos menor minimo minima mais_baixo|baixa|barato|barata|fraco|fraca mais_magro|pouco',
     'MORE TEMPERATURE': 'ate_quantos_graus mais_quente mais_esquentou esquentou_mais',
     'LESS TEMPERATURE': 'mais_frio|fria|gelado|gelada',
     ABOVE: 'acima mais_de superior_a passou|passei|passaram|passando_de|dos|do ultrapassar*',
@@ -131,7 +134,7 @@ export const PORTUGUESE: Record<string, string> = {
         mais_ou_menos_do|leite_que`,
     COMPARE: `comparar* comparacao comparativo diferenca versus vs x contra aumentar* aumento diminuiu diminui
         diminuiram subir* baixou abaixou melhorar* piorar* crescer* variacao variou mudou queda a_mais|menos desceu
-        descer reduziu reducao evoluiu evolucao crescimento superou igual empatou lado_a_lado bota|poe|coloca_lado_a_lado`,
+        minguou descer reduziu reducao evoluiu evolucao crescimento superou igual empatou lado_a_lado bota|poe|coloca_lado_a_lado`,
     // Its price, or how much of it there was.
     'PRICE COMPARE AND LITERS COMPARE': 'o_leite_subiu|baixou|abaixou|aumentou',
     FELL: 'caiu cairam caindo',
@@ -140,7 +143,7 @@ export const PORTUGUESE: Record<string, string> = {
     'PERPICKUP PICKUP': 'por|cada_coleta|entrega',
     TIMES: 'vezes',
 
-    LITERS: 'litros litro litragem producao volume produtivo produtividade fornecimento',
+    LITERS: 'litros litro litragem producao volume produtivo produtividade fornecimento encheu',
     MILK: 'leite leitinho',
     'MILK LITERS': 'quanto_leite de_leite',
     DELIVER: `entregar* entregue entregues tirar* mandei mandamos mandou mandado mandados mandando puxar* produzir*
@@ -154,7 +157,7 @@ export const PORTUGUESE: Record<string, string> = {
     PICKUP: `coleta coletas entrega entregas ordenha ordenhas tirada tiradas recolha medicao medicoes leitura leituras
         caminhao leiteiro freteiro carreteiro motorista transportador puxada viagem viagens remessa tanqueiro
         caminhoneiro coletor carro carreta regua carga cargas recolhimento recolhas captacao lancamento lancamentos
-        pesagem tiragem`,
+        pesagem tiragem o_moco|rapaz|homem|home_do_caminhao|leite`,
     TEMPERATURE: `temperatura temperaturas temp grau graus celsius termometro resfriado gelou resfriou gelando
         resfriador resfriamento refrigeracao graduacao resfriando`,
     WARM: 'meio_quente|morno quente quentes esquentar* morno aquecer* amarelo alerta alertas aviso avisos morna laranja',
@@ -166,11 +169,11 @@ export const PORTUGUESE: Record<string, string> = {
     PRICE: `valia
         preco precos cotacao custar* unitario a_como a_quanto quanto_ta|esta|anda_o_leite quanto_que_ta|esta_o_leite
         pagando|valendo_o|no|pelo_leite tabela preco|valor_base cotado`,
-    PERLITER: 'o|do|no|por|pelo|cada|meu|ao|um_litro o|do|no|por|pelo|cada|meu|um_litro_de_leite',
+    PERLITER: 'por_litros o|do|no|por|pelo|cada|meu|ao|um_litro o|do|no|por|pelo|cada|meu|um_litro_de_leite',
     GROSS: `bruto bruta brutos faturar* faturamento sem_desconto|descontos|descontar sem_os|o_descontos|desconto
         antes_de|do|dos_desconto|descontos|descontar antes_de_tirar_os_descontos valor_cheio sem_tirar
         sem_tirar_os|o_descontos|desconto sem_nenhum_desconto antes_de_tirar antes_de_qualquer_desconto
-        antes_das_deducoes sem_contar_os_descontos sem_as_deducoes`,
+        antes_de_abater antes_das_deducoes sem_contar_os_descontos sem_as_deducoes`,
     NET: `liquido liquida liquidos limpo limpinho livre sobrar* no_bolso na_mao valor_final
         depois_de|do|dos_desconto|descontos|descontar|descontado
         com|tirando|apos|fora|menos|descontando_os_descontos|desconto ja_descontado|descontando ja_com_desconto
@@ -180,7 +183,7 @@ export const PORTUGUESE: Record<string, string> = {
         apos|tirando_as_deducoes tudo_descontado descontados_os_descontos`,
     PAYMENT: `pagamento pagamentos cheque cheques acerto acertos salario deposito pix ordenado receber* recebimento
         recebimentos ganhar* ganhos depositar* cair cai entrou entrar entra acertar* creditado embolsar* pingou pingar
-        transferir* transferencia credito creditou creditaram repasse repassar* remuneracao vencimento
+        transferir* transferencia credito creditou creditaram repasse repassar* remuneracao vencimento liquidado liquidacao
         me_pagou|pagaram cooperativa|coop_depositou|transferiu|creditou|acertou|repassou`,
     'PAYMENT FUTURE': `saldo a|pra|para|por_receber receberei recebo em_haver devo_receber|ganhar
         quanto|eu_devo_receber|ganhar me_deve|devem|devendo ganharei caira pagara pagarao`,
@@ -195,7 +198,7 @@ export const PORTUGUESE: Record<string, string> = {
     DISCOUNT: `contribuicao_do|ao|pro
         desconto descontos descontar* deducao deducoes deduzir* abater* abatimento abatimentos tiraram retido
         retiveram retencao retencoes cobrar* cobranca comeram cortaram segurou seguraram reteve retidos retida comeu
-        debitado debitaram debitou subtraido encargos mordida perdi_em|de|com_desconto|descontos cooperativa_me_tirou
+        integralizado debitado debitaram debitou subtraido encargos mordida perdi_em|de|com_desconto|descontos cooperativa_me_tirou
         tirou|tirado_do|da_meu|minha_pagamento|cheque|acerto|folha`,
     BONUS: `bonificacao bonificacoes bonus premio premios premiacao gratificacao adicional incentivo acrescimo
         acrescimos bonificar* bonificado agio incentivos adicionais extra`,
@@ -210,12 +213,13 @@ export const PORTUGUESE: Record<string, string> = {
         caixa caixas fardo fardos rolo rolos pacote pacotes tonelada toneladas sacaria bombona bombonas vidro vidros
         lata latas tubo tubos par pares metro metros`,
     INVOICE: `nota notas notinha nf nfs nfe nfes nf_e danfe notinhas fatura faturas documento_fiscal
-        tiraram|tirou_a|minha_nota tiraram|tirou_nota`,
+        tiraram|tirou_a|minha_nota tiraram|tirou_nota nota_que_tiraram`,
     ISSUED: 'emiti emitimos emitida|emitidas_por_mim',
     CANCELLED: 'cancelada canceladas cancelado cancelaram cancelou',
     REJECTED: 'rejeitada rejeitadas recusada recusadas',
     PENDING: 'pendente pendentes',
     AUTHORISED: 'autorizada autorizadas aprovada aprovadas autorizado autorizaram autorizou valida validas',
+    'INVOICE AUTHORISED': 'a|da|nota_que_ficou|ta|esta_valendo a|da|nota_que_vale|valeu substituta',
     INCOME: 'renda rendimento rendimentos receita',
     'INCOME TAXRETURN': `informe irpf leao declaracao declarar imposto_de_renda declarar_o|no_imposto pro_imposto
         para_o_imposto declaracao_de|do_imposto ir receita_federal imposto_renda`,
@@ -236,7 +240,10 @@ export const PORTUGUESE: Record<string, string> = {
         amigo|amiga|patrao|parceiro|companheiro|pessoal|voce_entregou|tirou|produziu|recebeu|ganhou|gastou|comprou|ganha
         entregou|tirou|produziu|recebeu|ganhou|gastou|comprou_o|meu|minha_amigo|amiga|patrao|parceiro|pessoal vizinhas
         sobrinha neta patroa funcionario empregado peao vaqueiro caseiro retireiro meeiro arrendatario colega colegas
-        concorrente fazendeiros municipio povo turma galera
+        contador|contadora|gerente|banco|governo|sindicato|tecnico|veterinario_cobrou|recebeu|ganhou|ganha|pagou|gastou
+        acre alagoas amapa amazonas bahia ceara espirito_santo goias maranhao mato_grosso minas no|do_para paraiba parana
+        pernambuco piaui rio rondonia roraima santa_catarina sergipe tocantins brasil sul norte nordeste
+        loja_vendeu|faturou|ganhou concorrente fazendeiros municipio povo turma galera
         o|do|pro_pessoal|rapaz|moco|homem|home|menino|guri|pia|amigo|patrao|parceiro|companheiro|cumpadi
         a|da|pra_moca|menina|guria|amiga|dona|sinha do|pro_seu|senhor|sinho`,
     NOTKEPT: `vaca vacas rebanho gado boi bois novilha novilhas bezerro bezerros bezerra bezerras animais cabeca cabecas
@@ -245,7 +252,7 @@ export const PORTUGUESE: Record<string, string> = {
         cepea conseleite vaquinha vaquinhas touro ovelha porco galinha ovos devolvido devolvidos descartados descartei
         derramei capacidade cabe cabem`,
     ELSEWHERE: `salario_minimo aposentadoria bolsa_familia
-        tempo clima chuva chover* calor futebol jogo piada senha telefone endereco emitir emite cancelar cancela
+        abastecer* tempo clima chuva chover* calor futebol jogo piada senha telefone endereco emitir emite cancelar cancela
         apagar* excluir mudar muda alterar* trocar* corrigir cadastrar* registra registre anota lanca ignore ignora
         comprar vender significa dica conselho recomenda vale_a_pena
         como_aumentar|melhorar|diminuir|funciona|faco|baixar|baixo|aumento|melhoro
@@ -327,7 +334,7 @@ export const PORTUGUESE_CHATTER = `
     pois_e olhe oia espia repara vem_ca tenha bencao fica_com_deus deus_te|lhe_pague abracos beijo agradecemos
     brigadao calendario as|nas|das_2_ordenhas|coletas|entregas|tiradas pras_vacas somando|juntando_todos_os_meses ponho perdi_o|a_papel|papelzinho|caderneta|caderno|conta pro_gado que_as_vacas|vaca e_o_seguinte custeio
     demais_da_conta sindicato tecnico veterinario agronomo egua faca informe_o|a|qual|quanto|quantos|meu|minha pronaf pra|para_aposentadoria ta|esta|anda_me_cobrando_o|a vem_aqui parar governo uma|1|na_base_de dificil facil dava davam vinha vinham saia saiam fazia ia
-    tavam`;
+    tavam acusar* discriminar* no_frigir_dos_ovos livro_caixa a_favor_do_produtor`;
 
 /** How words are shortened on a phone, or written as they sound. */
 export const SHORTHAND: Record<string, string> = {
@@ -383,7 +390,7 @@ export const SHORTHAND: Record<string, string> = {
     semana: 'smn',
     ultima: 'utima',
     nao: 'naum',
-    many: 'mny',
+    many: 'mny meny',
     much: 'mch',
     what: 'wat wht',
     how: 'hw',
@@ -391,6 +398,8 @@ export const SHORTHAND: Record<string, string> = {
     month: 'mth',
     year: 'yr',
 
+    primeiro: 'primero',
+    marco: 'marso marsso',
     maior: 'maor',
     melhor: 'melho',
     desde: 'desd',
