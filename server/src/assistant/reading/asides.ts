@@ -111,9 +111,10 @@ export function withoutAsides(clauses: Clause[]): Trimmed | undefined {
         return undefined;
     }
     // A remark that completes the question is part of it, so whatever else it says about the figure counts too.
+    const stillCounts = hasSubject ? /VAGUE|FUTURE|TOMORROW/ : /VAGUE|FUTURE|TOMORROW|WARM|COLD/;
     const isMissing = (sign: string): boolean =>
         (datesIt || !hasSubject) &&
-        (/VAGUE|FUTURE|TOMORROW/.test(sign) || !OFF_THE_SUBJECT.test(sign)) &&
+        (stillCounts.test(sign) || !OFF_THE_SUBJECT.test(sign)) &&
         (datesIt || !(TIME.test(sign) || SHAPES_A_TIME.test(sign))) &&
         !(hasSubject && (TOPIC.test(sign) || sign === 'SELL'));
     const asks = kept.some(clause => ASKS.test(textOf(clause)) && SUBJECT.test(clause.signs));

@@ -70,6 +70,8 @@ const WRITTEN_DATES: Rule[] = [
     ['MONTH 0?(\\d|1[0-2])', 'M$1'],
     ['DAY (\\d\\d?) 0?(\\d|1[0-2])(?! (?:AND|\\d+|M\\d+))', 'DAY $1 M$2'],
     ['(?:THIS |THE )?MONTH (M\\d+)', '$1'],
+    // In "em maio, quantos litros no mês?" the month is May.
+    ['(?<=M\\d+ .*)(?<!(?:AND|OR|TO|UNTIL|THAN|COMPARE|MORE|LESS) .*)THE MONTH$', 'THE'],
     ['ANNUAL(?=.* Y(?:EAR|\\d+))|(?<=Y(?:EAR|\\d+) .*)ANNUAL', 'HOWMUCH'],
     ['ANNUAL', 'YEAR'],
     ['(?:THIS |THE )?YEAR (Y\\d+)|(Y\\d+) YEAR(?! PAST)', '$1$2'],
@@ -79,6 +81,7 @@ function relativeDates(today: IsoDate): Rule[] {
     const at = (steps: number) => (unit: string) => unitAt(unit, steps, today);
     const whole = '(?= (?:(?:THE |THIS |LAST )?(?:MONTH|YEAR)|[MY]\\d+)(?: |$))';
     return [
+        [`(LAST|O\\d) (W\\d)${whole}`, '$2 $1 WEEK'],
         [`LAST (DAY|WEEK|FORTNIGHT|HALF|BIMESTER|QUARTER|SEMESTER)${whole}`, '$1:-1'],
         [`LASTS? (\\d\\d?) DAYS?${whole}`, 'DAYS:-$1'],
         ['(?:FIRSTS|O1) (\\d\\d?) DAYS?|(\\d\\d?) FIRSTS DAYS?', 'DAYS:$1$2'],
@@ -107,7 +110,7 @@ const DAYS_OF_A_MONTH: Rule[] = [
     ['DAYS? [O0]?(\\d\\d?)', 'D$1'],
     ['(?<=D\\d+(?: \\d\\d?)* )0?(\\d\\d?)(?=(?: \\d\\d?)* AND \\d)', 'D$1'],
     ['[O0]?(\\d\\d?) (M\\d+)', 'D$1 $2'],
-    ['(?<!D\\d+ )(M\\d+) [O0]?(\\d\\d?)', 'D$2 $1'],
+    ['(?<!D\\d+ )(M\\d+) [O0]?(\\d\\d?)(?! DAY| WEEK| MONTH| YEAR)', 'D$2 $1'],
     ['(?<!D\\d+ )(M\\d+(?: Y\\d+)?) (D\\d+)(?! M\\d)', '$2 $1'],
     ['O(\\d\\d?)(?! (?:PICKUP|BUY|INVOICE|PAYMENT|STATEMENT|STORE|DELIVER))', 'D$1'],
     [`0?(\\d\\d?)(?=(?: \\d\\d?)* ${LINK} D\\d)`, 'D$1'],

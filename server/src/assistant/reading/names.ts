@@ -29,7 +29,7 @@ function senseOf(word: string): string {
 }
 
 /** Beside another word these add nothing: "a taxa do Senar" is the line called "Senar". */
-const ANY_CHARGE = /^(taxa|imposto|contribuicao|fee|tax|contribution)$/;
+const ANY_CHARGE = /^(taxa|imposto|contribuicao|mensalidade|fee|tax|contribution)$/;
 
 export function isCalled(label: string, name: Name): boolean {
     const senses = wordsOf(label).map(senseOf);

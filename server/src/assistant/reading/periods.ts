@@ -1,6 +1,16 @@
 import {addDays, addMonths, dateIn, isIsoDate, lastDayOf, monthOf, yearOf} from '../../../../domain/calendar';
 import type {IsoDate} from '../../../../domain/entities';
-import {dayPeriod, holds, isWholeMonths, isYear, monthPeriod, weekdayOf, yearPeriod, type Period} from '../period';
+import {
+    dayPeriod,
+    holds,
+    isWholeMonths,
+    isYear,
+    lengthOf,
+    monthPeriod,
+    weekdayOf,
+    yearPeriod,
+    type Period,
+} from '../period';
 import {MONTHS_IN, withDates} from './dates';
 
 /** A date as it was said, which may lack its month or year. */
@@ -67,13 +77,19 @@ function readingsOf(said: Said, anchor: IsoDate): Period[] {
     });
 }
 
-/** The latest reading that has begun by `anchor`. A weekday said beside a date must agree with it. */
+/** The latest reading that has begun by `anchor`. A weekday picks its day of a week, and must agree with a date. */
 function resolve(said: Said, anchor: IsoDate): Period | undefined {
     const period = readingsOf(said, anchor).find(
         ({first, last}) => said.span ?? said.year ?? (said.past ? last < anchor : first <= anchor),
     );
-    const agrees = (day: Period): boolean => day.first === day.last && weekdayOf(day.first) === Number(said.weekday);
-    return period && isIsoDate(period.first) && (!said.weekday || agrees(period)) ? period : undefined;
+    if (!period || !isIsoDate(period.first)) {
+        return undefined;
+    }
+    if (!said.weekday) {
+        return period;
+    }
+    const day = addDays(period.first, (Number(said.weekday) - weekdayOf(period.first) + 7) % 7);
+    return holds(period, day) && lengthOf(period) <= 7 ? dayPeriod(day) : undefined;
 }
 
 function horizonOf(said: Said, today: IsoDate): IsoDate {
@@ -109,7 +125,9 @@ export function readPeriods(input: string, today: IsoDate): {signs: string; peri
     const dates: Said[] = [];
     let signs = ` ${withDates(input, today)} `.replace(SAID, (...match) => `@${dates.push(match.at(-1)) - 1} `);
     signs = signs.replace(/(?<=SINCE )START |START (?=@\d+ (TO|UNTIL|SOFAR))|(?<=(TO|UNTIL) )END (?=@)/g, '');
-    if (!/ (COMPARE|THAN) /.test(signs) || dates.length > 2) {
+    // "Entre maio e junho, qual deu mais?" sets the two against each other.
+    const picksOne = / WHICH .*(MORE|LESS)/.test(signs) && !/ (DAY|MONTH|PICKUP|BUY|ITEM|TEMPERATURE) /.test(signs);
+    if (!(picksOne || / (COMPARE|THAN) /.test(signs)) || dates.length > 2) {
         signs = signs.replace(
             /BETWEEN (@\d+) AND (?=@)|(?:SINCE |BETWEEN )?(@\d+) (?:UNTIL TO|TO|UNTIL) (?=@)/g,
             '$1$2-',

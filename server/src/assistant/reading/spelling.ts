@@ -42,8 +42,9 @@ function apart(typed: string, language: Language): string | undefined {
 
 /** The slips that could have turned a word into `typed`, likeliest first. */
 function slipsGiving(typed: string, language: Language): ((word: string) => boolean)[] {
-    // A cedilla is lost with the accents, so "presso" must also be tried as "preco".
-    const sounds = language === 'pt' ? [soundOf(typed), soundOf(typed.replace(/ss?(?=[ao]s?$)/, 'c'))] : [];
+    // A cedilla is lost with the accents, so "presso" must also be tried as "preco", and "pacada" as "passada".
+    const spellings = [typed, typed.replace(/ss?(?=[ao]s?$)/, 'c'), typed.replace(/(?<=.)c(?=[aou])/, 'ss')];
+    const sounds = language === 'pt' ? spellings.map(soundOf) : [];
     const near = (word: string, steps = 1): boolean => word[0] === typed[0] && editDistance(typed, word).steps <= steps;
     const isMonth = (word: string): boolean => /^M\d/.test(LEXICONS[language].get(word) ?? '');
     return [

@@ -144,7 +144,8 @@ const production: Reader = (clues, periods) => {
     if (clues.take('STATEMENT CLOSED PAYMENT PAY') && periods.length === 0) {
         return {subject: 'statement'};
     }
-    if (clues.said('DAY DAYS TIMES WHEN') && clues.take('NOT')) {
+    const asksLiters = clues.said('HOWMANY') && clues.said('LITERS') && !clues.said('DAYS TIMES MILK');
+    if (clues.said('DAY DAYS TIMES WHEN') && !asksLiters && clues.take('NOT')) {
         clues.take('DAY DAYS');
         return {subject: 'missedDays'};
     }

@@ -73,7 +73,7 @@ export const ENGLISH: Record<string, string> = {
     VAGUE: `before after night tonight season harvest summer winter spring autumn easter carnival holiday holidays
         lately recently early late mid middle weekly weekdays weekends few couple while same other per|each_week
         per|each_year that_week|month|year the_last_weeks|months|years`,
-    MORNING: 'morning mornings',
+    MORNING: 'morning mornings first_thing',
     'MORNING PICKUP': 'early_pickup|collection|milking|delivery',
     AFTERNOON: 'pm afternoon afternoons evening',
     SHIFT: 'shift shifts',
@@ -89,7 +89,7 @@ export const ENGLISH: Record<string, string> = {
     NUMBER: 'number numbers',
     AND: 'and plus',
     OR: 'or',
-    AVERAGE: 'average avg mean averaging averaged',
+    AVERAGE: 'typical average avg mean averaging averaged',
     MORE: `more most highest biggest largest maximum max peak top higher bigger most_expensive strongest
         greatest priciest`,
     'JUDGED MORE': 'best better',
@@ -103,18 +103,18 @@ export const ENGLISH: Record<string, string> = {
     THAN: 'than compared',
     COMPARE: `compare comparison difference versus vs against increase increased decrease decreased change changed rise
         rose drop dropped go|gone|went_up|down up_or_down comparing improve improved grow grew fall fell gone_up
-        stack_up`,
+        stack stack_up`,
     PERDAY: 'daily per|each|a|by_day day_by_day',
     PERMONTH: 'monthly per|each|a|by_month month_by_month',
     'PERPICKUP PICKUP': 'per|each_pickup|delivery|collection',
     TIMES: 'times often',
 
-    LITERS: 'liters litres liter litre production volume output yield productive',
+    LITERS: 'leaders liters litres liter litre production volume output yield productive',
     MILK: 'milk',
     'HOWMUCH MILK LITERS': 'how_much_milk',
     DELIVER: `deliver delivered delivering produce produced producing send sent ship shipped supply supplied collect
         collected milked pick picked my|the_cows|herd_give|gave|produce|produced sending supplying hauled haul
-        drop|dropped_off turn|turned|hand|handed_in`,
+        drop|dropped_off turn|turned|hand|handed_in left|leave_the_farm take|took_off_us|me`,
     SELL: 'sell sold sales',
     PICKUP: `pickup pickups delivery deliveries collection collections milking milkings truck tanker reading readings
         driver hauler shipment shipments load loads`,
@@ -126,11 +126,11 @@ export const ENGLISH: Record<string, string> = {
     PERLITER: 'per|a|each|the_liter|litre',
     GROSS: `gross revenue pre_deduction|deductions before_deductions|discounts before_the|any_deductions|discounts grossed before_anything
         before_anything_was_taken_out|off`,
-    NET: `net take|took_home after_deductions|discounts after_the|all_deductions|discounts left left_over clear cleared
+    NET: `net take|took_home after_deductions|discounts after_the|all_deductions|discounts is|was|have|had_left left_over|for|with|after clear cleared
         netted pocket pocketed bottom_line leave_me after_everything after_everything_came_off after_all_the|my_deductions|discounts`,
     PAYMENT: `payment payments paycheck paycheque cheque payout deposit deposited receive received earn earned earning
         make made milk|my_check get|got|getting|be_paid receiving wage wages salary transferred transfer credited
-        proceeds pay|paid_me`,
+        settled proceeds pay|paid_me`,
     'LAST PAYMENT': 'last|latest_check',
     'PAYMENT FUTURE': 'owed balance owe|owes_me',
     PAY: 'pay paid paying pays',
@@ -149,7 +149,7 @@ export const ENGLISH: Record<string, string> = {
     UNIT: 'bag bags sack sacks kilograms units bottles',
     INVOICE: 'invoice_no invoice invoices invoiced',
     ISSUED: 'i_issue|issued issued_by_me',
-    CANCELLED: 'cancelled canceled',
+    CANCELLED: 'cancelled canceled voided',
     REJECTED: 'rejected refused',
     PENDING: 'pending',
     AUTHORISED: 'authorised authorized approved',
@@ -181,7 +181,7 @@ export const ENGLISH_CHATTER = `
     our us you your they them what whats how hows is are was were am be been being do does did done have has had get
     got getting can could should may_i would_like|you i_would like want wanted need know tell show give let lets see
     look looking check find say remind list help wondering wonder know|see|check|me|wondering|wonder_if if_possible
-    if_you_can or_not not_sure dont cant remember forgot curious question quick quickly hi hiya hello hey good
+    if_you_can or_not not_sure dont cant remember forgot curious question quick quickly hi gday hiya hello hey good
     good_morning|afternoon|evening|day please pls plz thanks thank thx cheers sorry ok okay so well just um uh oh yes
     mate buddy friend sir dear assistant app kindly again also too very really exactly exact roughly approximately
     actually already yet still then right totals overall altogether all whole entire full sum combined together both
@@ -200,7 +200,7 @@ export const ENGLISH_CHATTER = `
     looks shaping shape_up adds added amounted totaled totalled tally measure reported posted entered
     showed shows says said according own myself ours place property operation
     one_more_thing|question by_the_way btw lol hmm huh yo sup wow awesome perfect lovely brilliant goodbye bye
-    split i_end|finish|ended|finished dig wise barbed only alone excuse pardon bother go|gone|went|come|came_through`;
+    split i_end|finish|ended|finished dig across everything how_far wise barbed only alone excuse pardon bother go|gone|went|come|came_through`;
 
 /** The commonest of the names in goods.ts, which tell the language of a question as short as "freight jan". */
 export const ENGLISH_NAMES = /^(feed|freight|haulage|advance|salt|vaccines?|health|quality)$/;

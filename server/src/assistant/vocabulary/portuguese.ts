@@ -26,7 +26,7 @@ export const PORTUGUESE: Record<string, string> = {
     W2: 'terca terca|3o_feira',
     W3: 'quarta quarta|4o_feira',
     W4: 'quinta quinta|5o_feira',
-    W5: 'sexta sex sexta|6o_feira',
+    W5: 'sexta sex sexta|cesta|sesta|6o_feira',
     W6: 'sabado sab',
     W7: 'domingo dom',
     'D25 M12': 'natal',
@@ -70,6 +70,7 @@ export const PORTUGUESE: Record<string, string> = {
     NOW: 'agora atual atualmente corrente vigente no|nesse|neste_momento hoje_em_dia em_curso|andamento',
     PAST: 'passado passada que_passou|acabou|terminou que_se_passou findo que_passo',
     PRIOR: 'anterior',
+    'MONTH PAST': 'mesmo_mes_passado',
     'WEEK PAST': 'sem_passada',
     PAST2: 'retrasado retrasada',
     LAST: 'ultimo ultima derradeiro derradeira recente mais_recente|nova|novo',
@@ -86,7 +87,7 @@ export const PORTUGUESE: Record<string, string> = {
     TO: 'a ao',
     BETWEEN: 'entre',
     SOFAR: `ate_agora|hoje|aqui ate_o_momento ate_o_dia_de_hoje por_enquanto pra|para_ca em_diante ate_entao
-        ate_esse|este_momento ate_o_presente_momento ate_a_data_de_hoje`,
+        ate_esse|este_momento ate_o_presente_momento ate_a_data_de_hoje ja_vai_em`,
     START: 'comeco inicio principio',
     END: 'fim final',
     'SAME MONTH': 'mesmo_mes',
@@ -134,7 +135,7 @@ export const PORTUGUESE: Record<string, string> = {
         mais_ou_menos_do|leite_que`,
     COMPARE: `comparar* comparacao comparativo diferenca versus vs x contra aumentar* aumento diminuiu diminui
         diminuiram subir* baixou abaixou melhorar* piorar* crescer* variacao variou mudou queda a_mais|menos desceu
-        minguou descer reduziu reducao evoluiu evolucao crescimento superou igual empatou lado_a_lado bota|poe|coloca_lado_a_lado`,
+        minguou perdeu_pra|para descer reduziu reducao evoluiu evolucao crescimento superou igual empatou lado_a_lado bota|poe|coloca_lado_a_lado`,
     // Its price, or how much of it there was.
     'PRICE COMPARE AND LITERS COMPARE': 'o_leite_subiu|baixou|abaixou|aumentou',
     FELL: 'caiu cairam caindo',
@@ -159,7 +160,7 @@ export const PORTUGUESE: Record<string, string> = {
         caminhoneiro coletor carro carreta regua carga cargas recolhimento recolhas captacao lancamento lancamentos
         pesagem tiragem o_moco|rapaz|homem|home_do_caminhao|leite`,
     TEMPERATURE: `temperatura temperaturas temp grau graus celsius termometro resfriado gelou resfriou gelando
-        resfriador resfriamento refrigeracao graduacao resfriando`,
+        resfriador resfriamento refrigeracao graduacao quentura resfriando`,
     WARM: 'meio_quente|morno quente quentes esquentar* morno aquecer* amarelo alerta alertas aviso avisos morna laranja',
     'TEMPERATURE WARM': 'temperatura|temperaturas_alta|altas|elevada|ruim fora|passou|acima_da_temperatura',
     COLD: 'gelado frio',
@@ -173,12 +174,12 @@ export const PORTUGUESE: Record<string, string> = {
     GROSS: `bruto bruta brutos faturar* faturamento sem_desconto|descontos|descontar sem_os|o_descontos|desconto
         antes_de|do|dos_desconto|descontos|descontar antes_de_tirar_os_descontos valor_cheio sem_tirar
         sem_tirar_os|o_descontos|desconto sem_nenhum_desconto antes_de_tirar antes_de_qualquer_desconto
-        antes_de_abater antes_das_deducoes sem_contar_os_descontos sem_as_deducoes`,
+        antes_de_abater|tirarem litro|litros_vezes|x_preco litro|litros_vezes_o_preco antes_das_deducoes sem_contar_os_descontos sem_as_deducoes`,
     NET: `liquido liquida liquidos limpo limpinho livre sobrar* no_bolso na_mao valor_final
         depois_de|do|dos_desconto|descontos|descontar|descontado
         com|tirando|apos|fora|menos|descontando_os_descontos|desconto ja_descontado|descontando ja_com_desconto
         descontando|descontado|tirando_tudo com|contando|somando_a|o_bonificacao|bonus sobras limpos livres liquidez
-        pra|para_o_bolso pro_bolso no_meu_bolso depois_de_tudo depois_de_todos_os_descontos depois_de_tirar_os|o_descontos|desconto
+        pra|para_o_bolso pro_bolso no_meu_bolso depois_de_tudo depois_de_abater|descontar|tirar_tudo depois_de_todos_os_descontos depois_de_tirar_os|o_descontos|desconto
         com_todos_os_descontos tirando|descontando_todos_os_descontos apos|tirando_descontos depois_das_deducoes
         apos|tirando_as_deducoes tudo_descontado descontados_os_descontos`,
     PAYMENT: `pagamento pagamentos cheque cheques acerto acertos salario deposito pix ordenado receber* recebimento
@@ -198,13 +199,13 @@ export const PORTUGUESE: Record<string, string> = {
     DISCOUNT: `contribuicao_do|ao|pro
         desconto descontos descontar* deducao deducoes deduzir* abater* abatimento abatimentos tiraram retido
         retiveram retencao retencoes cobrar* cobranca comeram cortaram segurou seguraram reteve retidos retida comeu
-        integralizado debitado debitaram debitou subtraido encargos mordida perdi_em|de|com_desconto|descontos cooperativa_me_tirou
+        integralizado integralizacao debitado debitaram debitou subtraido encargos mordida perdi_em|de|com_desconto|descontos cooperativa_me_tirou
         tirou|tirado_do|da_meu|minha_pagamento|cheque|acerto|folha`,
     BONUS: `bonificacao bonificacoes bonus premio premios premiacao gratificacao adicional incentivo acrescimo
         acrescimos bonificar* bonificado agio incentivos adicionais extra`,
     STORE: `loja lojinha agropecuaria armazem mercado mercadinho supermercado balcao agroloja farmacia
         farmacia|loja|casa_veterinaria lojas almoxarifado cooperloja`,
-    BUY: `comprar* compras peguei pegamos busquei adquiri fiado pendurei pendurado adquiridos adquirido comprinha
+    BUY: `comprar* compras peguei panhei apanhei pegamos busquei adquiri fiado pendurei pendurado adquiridos adquirido comprinha
         comprinhas`,
     SPEND: `gastar* gastos despesa despesas paguei pagamos devendo divida debito quanto|eu_devo deixei torrei
         desembolsei investi consumi consumo custos despesinha`,
@@ -266,6 +267,7 @@ export const PORTUGUESE: Record<string, string> = {
 
     '#carrapaticida': 'remedio|veneno_de|pra|para|do_carrapato',
     '#vermifugo': 'remedio_de|pra|para|do_verme',
+    '#detergente': 'detergente_da|de_ordenha|ordenhadeira detergente_de_lavar_a_ordenha|ordenhadeira',
     '#saude': 'convenio convenio_medico',
     '#sal': 'sal_do|de_gado sal_das_vacas',
     '#racao': 'racao_do|de_gado racao_das_vacas',
@@ -332,9 +334,9 @@ export const PORTUGUESE_CHATTER = `
     acerca perante mediante proprio propria particular individual inteiros inteirinho todinho todinha corrido corridos
     global consolidado geralzao dona sinha sinho nego vei mermao gentil educado eba oba ihh ih hmm ahn aham uhum
     pois_e olhe oia espia repara vem_ca tenha bencao fica_com_deus deus_te|lhe_pague abracos beijo agradecemos
-    brigadao calendario as|nas|das_2_ordenhas|coletas|entregas|tiradas pras_vacas somando|juntando_todos_os_meses ponho perdi_o|a_papel|papelzinho|caderneta|caderno|conta pro_gado que_as_vacas|vaca e_o_seguinte custeio
+    brigadao calendario as|nas|das_2_ordenhas|coletas|entregas|tiradas pras_vacas somando|juntando_todos_os_meses ponho perdi_o|a_papel|papelzinho|tiquete|comprovante|caderneta|caderno|conta pro_gado que_as_vacas|vaca e_o_seguinte custeio
     demais_da_conta sindicato tecnico veterinario agronomo egua faca informe_o|a|qual|quanto|quantos|meu|minha pronaf pra|para_aposentadoria ta|esta|anda_me_cobrando_o|a vem_aqui parar governo uma|1|na_base_de dificil facil dava davam vinha vinham saia saiam fazia ia
-    tavam acusar* discriminar* no_frigir_dos_ovos livro_caixa a_favor_do_produtor`;
+    tavam acusar* discriminar* no_frigir_dos_ovos livro_caixa a_favor_do_produtor na_faixa relacione ocorrencias`;
 
 /** How words are shortened on a phone, or written as they sound. */
 export const SHORTHAND: Record<string, string> = {
@@ -396,9 +398,13 @@ export const SHORTHAND: Record<string, string> = {
     how: 'hw',
     last: 'lst',
     month: 'mth',
+    week: 'wk',
     year: 'yr',
 
     primeiro: 'primero',
+    gente: 'gnt',
+    data: 'dt',
+    sal: 'sau',
     marco: 'marso marsso',
     maior: 'maor',
     melhor: 'melho',
