@@ -18,12 +18,25 @@ const styles = StyleSheet.create({
     centered: {textAlign: 'center'},
 });
 
-export function Text({variant = 'body', color = colors.text, centered, style, ...props}: Props): ReactElement {
+/** Inside a sentence, a line never ends between a number and its unit. */
+function withUnitsBound(text: string): string {
+    return text.replace(/ R\$ | [\d.,]+ (?=L\b|°C)/g, gap => `${gap.trimEnd()}\u00a0`);
+}
+
+export function Text({
+    variant = 'body',
+    color = colors.text,
+    centered,
+    style,
+    children,
+    ...props
+}: Props): ReactElement {
     return (
         <NativeText
             maxFontSizeMultiplier={variant === 'heading' ? HEADING_SCALE : MAX_FONT_SCALE}
             {...props}
-            style={[styles.body, styles[variant], centered && styles.centered, {color}, style]}
-        />
+            style={[styles.body, styles[variant], centered && styles.centered, {color}, style]}>
+            {typeof children === 'string' ? withUnitsBound(children) : children}
+        </NativeText>
     );
 }

@@ -9,7 +9,7 @@ export function visible() {
 }
 
 export function textOf(node) {
-    return typeof node === 'string' ? node : node.children.map(textOf).join('');
+    return typeof node === 'string' ? node.replaceAll('\u00a0', ' ') : node.children.map(textOf).join('');
 }
 
 /** Every text on the screen, in reading order. */
