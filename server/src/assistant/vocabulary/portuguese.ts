@@ -33,7 +33,8 @@ export const PORTUGUESE: Record<string, string> = {
     'D24 M12': 'vespera_de|do_natal',
     'D31 M12': 'reveillon virada_de|do_ano vespera_de|do_ano_novo',
     'D1 M1': 'ano_novo',
-    'SINCE D1 M1': 'desde_a_virada_de|do_ano virada_de|do_ano_pra|para_ca',
+    'D1 M1 UNTIL': 'virada_de|do_ano_ate',
+    'SINCE D1 M1': 'desde_a_virada_de|do_ano virada_de|do_ano_pra|para|ate_ca|agora|aqui',
     'D21 M4': 'tiradentes',
     'D2 M11': 'finados',
     O1: 'primeiro primeira',
@@ -125,7 +126,7 @@ export const PORTUGUESE: Record<string, string> = {
     'JUDGED MORE': 'melhor',
     'JUDGED LESS': 'pior mais_ruim',
     'MORE EVER': 'recorde record',
-    LESS: 'menos menor minimo minima mais_baixo|baixa|barato|barata|fraco|fraca mais_magro|pouco',
+    LESS: 'menos menor minimo minima mais_baixo|baixa|barato|barata|fraco|fraca|fraquinho mais_magro|pouco',
     'MORE TEMPERATURE': 'ate_quantos_graus mais_quente mais_esquentou esquentou_mais',
     'LESS TEMPERATURE': 'mais_frio|fria|gelado|gelada',
     ABOVE: 'acima mais_de superior_a passou|passei|passaram|passando_de|dos|do ultrapassar*',
@@ -172,7 +173,7 @@ export const PORTUGUESE: Record<string, string> = {
         pagando|valendo_o|no|pelo_leite tabela preco|valor_base cotado`,
     PERLITER: 'por_litros o|do|no|por|pelo|cada|meu|ao|um_litro o|do|no|por|pelo|cada|meu|um_litro_de_leite',
     GROSS: `bruto bruta brutos faturar* faturamento sem_desconto|descontos|descontar sem_os|o_descontos|desconto
-        antes_de|do|dos_desconto|descontos|descontar antes_de_tirar_os_descontos valor_cheio sem_tirar
+        antes_de|do|dos_desconto|descontos|descontar|abatimentos antes_de_tirar_os_descontos valor_cheio sem_tirar
         sem_tirar_os|o_descontos|desconto sem_nenhum_desconto antes_de_tirar antes_de_qualquer_desconto
         antes_de_abater|tirarem litro|litros_vezes|x_preco litro|litros_vezes_o_preco antes_das_deducoes sem_contar_os_descontos sem_as_deducoes`,
     NET: `liquido liquida liquidos limpo limpinho livre sobrar* no_bolso na_mao valor_final
@@ -202,7 +203,7 @@ export const PORTUGUESE: Record<string, string> = {
         integralizado integralizacao debitado debitaram debitou subtraido encargos mordida perdi_em|de|com_desconto|descontos cooperativa_me_tirou
         tirou|tirado_do|da_meu|minha_pagamento|cheque|acerto|folha`,
     BONUS: `bonificacao bonificacoes bonus premio premios premiacao gratificacao adicional incentivo acrescimo
-        acrescimos bonificar* bonificado agio incentivos adicionais extra`,
+        acrescimos acrescentaram bonificar* bonificado agio incentivos adicionais extra`,
     STORE: `loja lojinha agropecuaria armazem mercado mercadinho supermercado balcao agroloja farmacia
         farmacia|loja|casa_veterinaria lojas almoxarifado cooperloja`,
     BUY: `comprar* compras peguei panhei apanhei pegamos busquei adquiri fiado pendurei pendurado adquiridos adquirido comprinha
@@ -336,7 +337,7 @@ export const PORTUGUESE_CHATTER = `
     pois_e olhe oia espia repara vem_ca tenha bencao fica_com_deus deus_te|lhe_pague abracos beijo agradecemos
     brigadao calendario as|nas|das_2_ordenhas|coletas|entregas|tiradas pras_vacas somando|juntando_todos_os_meses ponho perdi_o|a_papel|papelzinho|tiquete|comprovante|caderneta|caderno|conta pro_gado que_as_vacas|vaca e_o_seguinte custeio
     demais_da_conta sindicato tecnico veterinario agronomo egua faca informe_o|a|qual|quanto|quantos|meu|minha pronaf pra|para_aposentadoria ta|esta|anda_me_cobrando_o|a vem_aqui parar governo uma|1|na_base_de dificil facil dava davam vinha vinham saia saiam fazia ia
-    tavam acusar* discriminar* no_frigir_dos_ovos livro_caixa a_favor_do_produtor na_faixa relacione ocorrencias`;
+    tavam acusar* discriminar* no_frigir_dos_ovos livro_caixa a_favor_do_produtor na_faixa relacione ocorrencias continha no_meu_cadastro`;
 
 /** How words are shortened on a phone, or written as they sound. */
 export const SHORTHAND: Record<string, string> = {
