@@ -16,9 +16,10 @@ export async function startServer() {
         (...args) =>
             new Promise((resolve, reject) => child.send({id: waiting.push({resolve, reject}) - 1, name, args}));
 
-    const url = await remote('address')();
+    const {url, databaseUrl} = await remote('addresses')();
     return {
         url,
+        databaseUrl,
         anonymous: clientFor(url),
         setTime: remote('setTime'),
         advance: remote('advance'),

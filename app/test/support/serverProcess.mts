@@ -5,7 +5,7 @@ import {dumpTables, restoreTables} from '../../../server/test/support/tables';
 const server = await startTestServer();
 const calls = {
     ...server,
-    address: () => server.url,
+    addresses: () => ({url: server.url, databaseUrl: server.databaseUrl}),
     query: (...args) => server.db.query(...args),
     dump: () => dumpTables(server.db),
     restore: dump => restoreTables(server.db, dump),

@@ -18,11 +18,16 @@ export async function createEmptyPostgres() {
     return {url: new URL(`/${name}`, postgresUrl).href, drop: () => administer(`drop database ${name} with (force)`)};
 }
 
-export async function createTestDatabase() {
+/** Empty, or restored from the text of a plain dump, and then migrated. */
+export async function createTestDatabase(dump?) {
     const postgres = postgresUrl ? await createEmptyPostgres() : undefined;
     const db = postgres
         ? openDatabase({connectionString: postgres.url})
         : await (await import('../../src/database/embedded')).openEmbeddedDatabase();
+    if (dump) {
+        // A dump empties its connection's search path.
+        await db.query(`${dump}; reset all`);
+    }
     await migrate(db);
     return {
         db,

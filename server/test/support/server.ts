@@ -8,8 +8,8 @@ import {createTestDatabase} from './database';
 export {clientFor, PASSWORD};
 
 /** The real server on a database of its own. Its clock starts at noon on 1 January 2027 in São Paulo, and runs. */
-export async function startTestServer(options = {}) {
-    const database = await createTestDatabase();
+export async function startTestServer({dump = undefined, ...options} = {}) {
+    const database = await createTestDatabase(dump);
     const logs = [];
     let offset = Date.parse('2027-01-01T15:00:00Z') - Date.now();
     const context = {
