@@ -82,9 +82,10 @@ export function withDigits(words: readonly string[], language: Language): string
             digits = valueAt(next)!.replace(/\d+/, String(joined));
             index = next;
         }
+        // In Portuguese the day comes before the month, so "fev 27" is a year.
         const isShortYear =
-            before === 'de' &&
-            /^M\d/.test(LEXICONS[language].get(result.at(-2) ?? '') ?? '') &&
+            language === 'pt' &&
+            /^M\d/.test(LEXICONS.pt.get(before === 'de' ? (result.at(-2) ?? '') : before) ?? '') &&
             /^[23]\d$/.test(digits ?? word) &&
             !/^(TO|UNTIL) \d/.test(signsFrom(index + 1));
         result.push((isShortYear ? '20' : '') + (digits ?? word));
