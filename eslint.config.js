@@ -2,7 +2,7 @@ import reactNative from '@react-native/eslint-config/flat';
 
 const TESTS = ['**/test/**', 'bench/**'];
 const JEST_GLOBALS = Object.fromEntries(
-    ['jest', 'expect', 'beforeAll', 'beforeEach', 'afterEach', 'afterAll'].map(name => [name, 'readonly']),
+    ['jest', 'test', 'expect', 'beforeAll', 'beforeEach', 'afterEach', 'afterAll'].map(name => [name, 'readonly']),
 );
 
 /** Holds one layer to what it may import. A later entry replaces an earlier one for the same file. */

@@ -15,7 +15,7 @@ const writeXml = (name, ...args) => server.run('server/src/demo/nfeXml.ts', name
 async function loadRecords(taxId) {
     await load(taxId, {
         ...SMALL_FARM,
-        statements: [{...NOVEMBER, pdf: btoa('%PDF-1.4 da cooperativa \0\xff')}],
+        statements: [{...NOVEMBER, pdf: Buffer.from('%PDF-1.4 da cooperativa \0\xff', 'latin1').toString('base64')}],
         purchases: [{number: '1', date: '2026-12-18', items: [{name: 'Ração', qty: 2, unit: 'sc', unitPrice: 89.9}]}],
     });
     const {xml, accessKey} = await writeXml('milkNoteXml', {
