@@ -71,7 +71,8 @@ function figuresOnPhone({records}) {
         .sort();
 }
 
-let farm;
+let farm, store;
+afterEach(() => store.stop());
 
 test.each(SEEDS)('schedule %i', async seed => {
     farm ??= {...(await member(farmSince('2025-02'))), dump: await server.dump()};
@@ -82,7 +83,6 @@ test.each(SEEDS)('schedule %i', async seed => {
     const everHeld = new Set(await figuresOnServer());
     const everShown = new Set();
     const savedMonths = () => [...phone.disk.rows.keys()].filter(key => key.includes('/cache/'));
-    let store;
 
     async function unlock() {
         await until(() => store.getState().session.restored);
@@ -153,6 +153,8 @@ test.each(SEEDS)('schedule %i', async seed => {
     link.reset();
     steps.fill(false);
     steps.flap(false);
+    // A round trip, by which time fetch has dropped the connections that were just cut.
+    await server.anonymous.get('/health');
     await until(() => !store.getState().session.busy);
     await unlock();
     await until(() => store.getState().session.unlocked);
@@ -168,7 +170,6 @@ test.each(SEEDS)('schedule %i', async seed => {
     steps.flap(true);
     await launch();
     await until(() => store.getState().session.unlocked);
-    store.stop();
     expect(store.getState().session.unlocked).toBe(true);
     expect(figuresOnPhone(store.getState())).toEqual(truth);
     expect([...everShown].filter(line => !everHeld.has(line))).toEqual([]);
