@@ -64,7 +64,7 @@ describe.each(Object.keys(SOURCES))('installed from %s', source => {
         await app.type('Senha', accounts[0].password);
         await app.tap('Entrar');
         await app.see('215 L');
-        await page.waitForFunction('Object.keys(localStorage).length > 24');
+        await expect.poll(() => page.evaluate('localStorage.length'), {timeout: 30_000}).toBeGreaterThan(24);
         await app.tap('Pagamento');
         const [download] = await Promise.all([page.waitForEvent('download'), app.tap('Baixar PDF')]);
         expect(await pdfText(await readFile(await download.path()))).toContain('R$ 7.350,00');
