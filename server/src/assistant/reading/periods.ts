@@ -120,14 +120,22 @@ function fromItsStart(period: Period): Period {
     return {first: around.first, last: period.last};
 }
 
+/** "Entre maio e junho, qual deu mais?" compares the two. "De maio a agosto, qual o maior preço?" is a range. */
+function areCompared(signs: string, [one, other]: Said[]): boolean {
+    const areNeighbours = Math.abs(Number(one?.month) - Number(other?.month)) === 1;
+    const picksOne = areNeighbours ? / WHICH .*(MORE|LESS)/ : / BETWEEN .*WHICH (MORE|LESS) MILK /;
+    return (
+        / (COMPARE|THAN) /.test(signs) ||
+        (picksOne.test(signs) && !/ (DAY|MONTH|PICKUP|BUY|ITEM|TEMPERATURE) /.test(signs))
+    );
+}
+
 /** Replaces each period in the signs with `@` and its index in `periods`. Undefined when a date cannot exist. */
 export function readPeriods(input: string, today: IsoDate): {signs: string; periods: Period[]} | undefined {
     const dates: Said[] = [];
     let signs = ` ${withDates(input, today)} `.replace(SAID, (...match) => `@${dates.push(match.at(-1)) - 1} `);
     signs = signs.replace(/(?<=SINCE )START |START (?=@\d+ (TO|UNTIL|SOFAR))|(?<=(TO|UNTIL) )END (?=@)/g, '');
-    // "Entre maio e junho, qual deu mais?" sets the two against each other.
-    const picksOne = / WHICH .*(MORE|LESS)/.test(signs) && !/ (DAY|MONTH|PICKUP|BUY|ITEM|TEMPERATURE) /.test(signs);
-    if (!(picksOne || / (COMPARE|THAN) /.test(signs)) || dates.length > 2) {
+    if (dates.length > 2 || !areCompared(signs, dates)) {
         signs = signs.replace(
             /BETWEEN (@\d+) AND (?=@)|(?:SINCE |BETWEEN )?(@\d+) (?:UNTIL TO|TO|UNTIL) (?=@)/g,
             '$1$2-',

@@ -39,7 +39,7 @@ function withAmounts(signs: string): string {
 
 /** "Liters and temperature yesterday" is two questions that share a period; "feed and salt" is one. */
 function questionsIn(signs: string): string[] {
-    const both = /\b(MORE|LESS)( DAY| MONTH)? AND (?:TO |WHICH )?(?:JUDGED )?(MORE|LESS)\b/;
+    const both = /\b((?:JUDGED )?(?:MORE|LESS))( DAY| MONTH)? AND (?:TO |WHICH )?((?:JUDGED )?(?:MORE|LESS))\b/;
     if (both.test(signs)) {
         return [signs.replace(both, '$1$2'), signs.replace(both, '$3$2')];
     }
